@@ -1,0 +1,24 @@
+export type SharedFileType = 'csv' | 'json';
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FileService {
+  /** Resolves with `null` when the user cancels the picker. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Writes `content` as UTF-8 to a temporary file and opens the share sheet. */
+  shareText(fileName: string, type: SharedFileType, content: string): Promise<void>;
+}
+
+export interface PageSize {
+  widthPt: number;
+  heightPt: number;
+}
+
+export interface Printer {
+  /** Renders `html` to a PDF file and opens the share sheet. */
+  sharePdf(fileName: string, html: string, pageSize: PageSize): Promise<void>;
+}
