@@ -1,0 +1,20 @@
+// Usage: node scripts/server.mjs MODULE [ARGUMENT...]
+// Runs `python -m MODULE` in server/ with the server's virtual environment.
+import { spawn } from 'node:child_process';
+
+import { PYTHON_PATH, requireServerPackages, SERVER_DIRECTORY } from './server-python.mjs';
+
+const moduleArguments = process.argv.slice(2);
+
+// `npm run dev` keeps the app running without the server; every other command fails.
+requireServerPackages(moduleArguments[0] === 'dev' ? 0 : 1);
+
+const child = spawn(PYTHON_PATH, ['-m', ...moduleArguments], {
+  cwd: SERVER_DIRECTORY,
+  stdio: 'inherit',
+});
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  // Ctrl-C also reaches the child directly, and a second SIGINT would abort its clean shutdown.
+  process.on(signal, () => child.kill('SIGTERM'));
+}
+child.on('exit', (exitCode) => process.exit(exitCode ?? 1));

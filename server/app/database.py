@@ -1,0 +1,61 @@
+"""The connection pool and the declarative base of every table."""
+
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+
+from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from app.settings import DatabaseSettings
+
+# Both are below the app's 15-second request timeout, so that it receives the 503.
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 5
+
+
+class Model(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "%(table_name)s_pkey",
+                "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+                "uq": "%(table_name)s_%(column_0_N_name)s_key",
+                "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            }
+        ),
+        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+    )
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Select the psycopg driver for a plain `postgresql://` address."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    def __init__(self, settings: DatabaseSettings) -> None:
+        # There is no pre-ping, which would double the round trips of an idle poll. After a
+        # database restart, one request gets 503 and SQLAlchemy replaces the whole pool.
+        self.engine = create_async_engine(
+            build_driver_url(settings.database_url),
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            hide_parameters=True,
+            connect_args={
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
+            },
+        )
+        self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+
+    def connect(self) -> AsyncConnection:
+        """Check out an autocommit connection, for a single statement without BEGIN and COMMIT."""
+        return self.engine.connect()
+
+    def begin(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Open a transaction that commits on exit and rolls back on an exception."""
+        return self._transactional_engine.begin()
