@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { iconSize, spacing, type Tone } from '@/shared/theme';
+
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Action, IconComponent } from './types';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  action?: Action;
+  tone?: Tone;
+  /** A smaller layout for use inside a card or sheet. */
+  compact?: boolean;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  tone,
+  compact,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={[styles.container, compact && styles.compactContainer]}>
+      <IconTile icon={icon} tone={tone} size={compact ? 52 : iconSize.xl * 2} />
+      <View style={styles.labels}>
+        <Text role="heading" variant={compact ? 'headline' : 'title'} align="center">
+          {title}
+        </Text>
+        {message && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Button
+          {...action}
+          size={compact ? 'small' : 'large'}
+          variant={compact ? 'tinted' : 'primary'}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xxl,
+  },
+  compactContainer: { gap: spacing.md, padding: spacing.lg },
+  labels: { maxWidth: 340, gap: spacing.sm },
+});

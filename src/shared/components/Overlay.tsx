@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { createStyles, durationMs, spacing } from '@/shared/theme';
+
+const useOverlayStore = create(() => ({ openCount: 0 }));
+
+/** Hides `children` from screen readers while a sheet or dialog covers them. */
+export function OverlayBackground({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const isCovered = useOverlayStore((state) => state.openCount > 0);
+  return (
+    <View aria-hidden={isCovered} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
+interface OverlayProps {
+  alignment: 'center' | 'flex-end';
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** The scrim under a sheet or dialog. A tap on it, Back and the escape gesture call `onDismiss`. */
+export function Overlay({ alignment, onDismiss, children }: OverlayProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+    return () => {
+      subscription.remove();
+      useOverlayStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+    };
+  }, []);
+
+  return (
+    <Portal>
+      <View aria-modal onAccessibilityEscape={onDismiss} style={styles.fill}>
+        <Animated.View entering={FadeIn.duration(durationMs.fast)} style={styles.scrim}>
+          <Pressable aria-hidden onPress={onDismiss} style={styles.fill} />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.content,
+            { justifyContent: alignment, paddingTop: insets.top + spacing.lg },
+          ]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+}));

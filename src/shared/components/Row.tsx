@@ -1,0 +1,65 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { iconSize, useTheme } from '@/shared/theme';
+
+import { PremiumBadge } from './PremiumBadge';
+import { RowContent, type RowContentProps } from './RowContent';
+import { strings } from './strings';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps extends RowContentProps {
+  value?: string;
+  onPress?(): unknown;
+  /** Replaces `value` with the Premium label. */
+  locked?: boolean;
+  chevron?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  value,
+  onPress,
+  locked,
+  chevron = onPress !== undefined,
+  disabled,
+  accessibilityLabel,
+  trailing,
+  ...contentProps
+}: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <RowContent
+      {...contentProps}
+      trailing={
+        <>
+          {locked && <PremiumBadge />}
+          {!locked && value && (
+            <Text color="textSecondary" style={styles.value}>
+              {value}
+            </Text>
+          )}
+          {trailing}
+          {chevron && <ChevronRight size={iconSize.sm} color={colors.textSecondary} />}
+        </>
+      }
+    />
+  );
+  if (!onPress) return content;
+
+  const labelParts = [contentProps.title, contentProps.subtitle, locked ? strings.premium : value];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? labelParts.filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flexShrink: 1 } });

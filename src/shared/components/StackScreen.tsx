@@ -1,0 +1,106 @@
+import type { Href } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, layout, spacing } from '@/shared/theme';
+
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
+import { strings } from './strings';
+import { Text } from './Text';
+import { useWindowLayout } from './useWindowLayout';
+
+interface StackScreenProps {
+  title?: string;
+  /** Where Back leads when a deep link opened the screen. */
+  parentHref: Href;
+  leading?: 'back' | 'close';
+  /** Replaces the navigation of the leading button. */
+  onBack?(): void;
+  action?: ReactNode;
+  /** Pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Allows the two-column width. */
+  wide?: boolean;
+  scrollable?: boolean;
+  gap?: number;
+  children: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  parentHref,
+  leading = 'back',
+  onBack = () => navigateBack(parentHref),
+  action,
+  footer,
+  wide,
+  scrollable = true,
+  gap = spacing.xl,
+  children,
+}: StackScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { sidePadding: paddingHorizontal } = useWindowLayout(wide);
+  const paddingTop = Math.max(insets.top, spacing.sm) + spacing.xs;
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
+  const contentStyle = { gap, paddingHorizontal, paddingBottom: footer ? spacing.lg : bottomInset };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so its inset is not needed above the keyboard.
+      keyboardVerticalOffset={spacing.md - bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
+        <IconButton
+          icon={leading === 'back' ? ChevronLeft : X}
+          label={strings[leading]}
+          onPress={onBack}
+        />
+        <View style={styles.title}>
+          {title && (
+            <Text role="heading" variant="headline" align="center" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {scrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.fixedContent, contentStyle]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingHorizontal, paddingBottom: bottomInset }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  action: { minWidth: layout.minTarget, alignItems: 'flex-end' },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
+  fixedContent: { flex: 1 },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+}));

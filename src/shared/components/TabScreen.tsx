@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+
+import { createStyles, layout, spacing } from '@/shared/theme';
+
+import { Text } from './Text';
+import { useTabScreenInsets } from './useTabScreenInsets';
+
+interface TabScreenProps {
+  title: string;
+  action?: ReactNode;
+  /** Allows the two-column width. */
+  wide?: boolean;
+  /** When false, `children` fill the screen unpadded and apply `useTabScreenInsets` themselves. */
+  scrollable?: boolean;
+  gap?: number;
+  children: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  action,
+  wide,
+  scrollable = true,
+  gap = spacing.xl,
+  children,
+}: TabScreenProps): ReactElement {
+  const styles = useStyles();
+  const { paddingTop, paddingBottom, paddingHorizontal } = useTabScreenInsets({ wide });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
+        <Text role="heading" variant="largeTitle">
+          {title}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
+      {scrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { gap, paddingBottom, paddingHorizontal }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  action: {
+    minHeight: layout.minTarget,
+    maxWidth: '100%',
+    marginVertical: -3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  content: { flexGrow: 1, paddingTop: spacing.xs },
+}));

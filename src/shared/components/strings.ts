@@ -1,0 +1,20 @@
+export const strings = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  premium: 'Premium',
+  retry: 'Try again',
+  errorTitle: 'Something went wrong',
+  errorMessage: 'Your data is safe. Please try again.',
+  decrease: (title: string): string => `Decrease ${title}`,
+  increase: (title: string): string => `Increase ${title}`,
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you changed here hasn’t been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  tabs: { index: 'Timer', stats: 'Stats', history: 'History', settings: 'Settings' },
+} as const;
