@@ -1,0 +1,27 @@
+import type { Services } from '@/shared/services/services';
+
+import { injectDatabaseFaults } from './databaseFaults';
+import { devClock, useDevSettings } from './devSettings';
+import { createFakeBilling } from './fakeBilling';
+
+/** What differs between a phone and the browser preview. */
+export type DeviceServices = Omit<Services, 'billing' | 'clock'>;
+
+async function createDeviceServices(): Promise<DeviceServices> {
+  // Imported on demand: native modules throw in a browser, and browser APIs on a phone.
+  if (process.env.EXPO_OS === 'web') {
+    return (await import('./preview/services')).createPreviewServices();
+  } else {
+    return (await import('./phoneServices')).createPhoneServices();
+  }
+}
+
+export async function createDevServices(): Promise<Services> {
+  const deviceServices = await createDeviceServices();
+  return {
+    ...deviceServices,
+    clock: devClock,
+    billing: createFakeBilling(useDevSettings, devClock),
+    openConnection: injectDatabaseFaults(deviceServices.openConnection, useDevSettings.getState),
+  };
+}

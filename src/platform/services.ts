@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/shared/services/services';
+
+import { createBilling } from './billing';
+import { chime } from './chime';
+import { DateTimePicker } from './DateTimePicker';
+import { files, printer } from './files';
+import { keyDerivation } from './keyDerivation';
+import { createNotifier } from './notifier';
+import { random } from './random';
+import { secureStore } from './secureStore';
+import { openConnection } from './sqlConnection';
+import { createTransport } from './transport';
+
+export function createPlatformServices(serverUrl: string | null): Services {
+  const transport = createTransport(serverUrl);
+  return {
+    clock: { now: Date.now },
+    random,
+    openConnection,
+    secureStore,
+    flagStore: AsyncStorage,
+    notifier: createNotifier(),
+    chime,
+    billing: createBilling({ secureStore, transport }),
+    files,
+    printer,
+    keyDerivation,
+    transport,
+    DateTimePicker,
+  };
+}

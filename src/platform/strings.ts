@@ -1,0 +1,5 @@
+export const strings = {
+  soundChannel: 'Timer alerts',
+  silentChannel: 'Silent timer alerts',
+  actions: { startBreak: 'Start break', startFocus: 'Start focus', extend: '+5 min' },
+} as const;
