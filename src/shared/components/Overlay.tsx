@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -57,7 +57,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
             { justifyContent: alignment, paddingTop: insets.top + spacing.lg },
           ]}
         >
-          {children}
+          <Suspense>{children}</Suspense>
         </KeyboardAvoidingView>
       </View>
     </Portal>
