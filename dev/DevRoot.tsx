@@ -1,17 +1,10 @@
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 
 import { createRoot } from '@/root';
 
 import { createDevServices } from './devServices';
-import { loadDevSettings } from './devSettings';
-import { applyLaunchSetup } from './launchSetup';
 
-const App = lazy(async (): Promise<{ default: ComponentType }> => {
-  await loadDevSettings();
-  const services = await createDevServices();
-  await applyLaunchSetup(services);
-  return { default: createRoot(services) };
-});
+const App = lazy(async () => ({ default: createRoot(await createDevServices()) }));
 
 export function DevRoot(): ReactElement {
   return (

@@ -1,8 +1,9 @@
 import type { Services } from '@/shared/services/services';
 
 import { injectDatabaseFaults } from './databaseFaults';
-import { devClock, useDevSettings } from './devSettings';
+import { devClock, loadDevSettings, useDevSettings } from './devSettings';
 import { createFakeBilling } from './fakeBilling';
+import { applyLaunchSetup } from './launchSetup';
 
 /** What differs between a phone and the browser preview. */
 export type DeviceServices = Omit<Services, 'billing' | 'clock'>;
@@ -17,11 +18,20 @@ async function createDeviceServices(): Promise<DeviceServices> {
 }
 
 export async function createDevServices(): Promise<Services> {
-  const deviceServices = await createDeviceServices();
-  return {
-    ...deviceServices,
+  await loadDevSettings();
+  const services = {
+    ...(await createDeviceServices()),
     clock: devClock,
     billing: createFakeBilling(useDevSettings, devClock),
-    openConnection: injectDatabaseFaults(deviceServices.openConnection, useDevSettings.getState),
+  };
+
+  const { launchSetup } = useDevSettings.getState();
+  if (launchSetup) {
+    useDevSettings.setState({ launchSetup: null });
+    await applyLaunchSetup(launchSetup, services, useDevSettings);
+  }
+  return {
+    ...services,
+    openConnection: injectDatabaseFaults(services.openConnection, useDevSettings.getState),
   };
 }

@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 
+import { FREE_ENTITLEMENT } from '@/features/billing/entitlement';
 import type { BillingService, Entitlement, Plan } from '@/shared/services/billingService';
 import type { Clock } from '@/shared/services/system';
 
@@ -8,8 +9,13 @@ export const TEST_PLANS = {
   year: { productId: 'premium_yearly', period: 'year', priceLabel: '$19.99', priceAmount: 19.99 },
 } satisfies Record<Plan['period'], Plan>;
 
+interface Subscription {
+  productId: string;
+  expiresAt: number;
+}
+
 export interface FakeBillingState {
-  subscription: { productId: string; expiresAt: number } | null;
+  subscription: Subscription | null;
   purchaseOutcome: 'purchased' | 'cancelled' | 'failed' | 'pending';
   billingOffline: boolean;
   plansAvailable: boolean;
@@ -27,7 +33,7 @@ export interface FakeBillingStore {
   setState(changes: Partial<FakeBillingState>): void;
 }
 
-export function createSubscription(plan: Plan, now: number): FakeBillingState['subscription'] {
+export function createSubscription(plan: Plan, now: number): Subscription {
   const monthCount = plan.period === 'year' ? 12 : 1;
   return { productId: plan.productId, expiresAt: addMonths(now, monthCount).getTime() };
 }
@@ -47,7 +53,7 @@ export function createFakeBilling(store: FakeBillingStore, clock: Clock): Billin
 
   function readEntitlement(): Entitlement {
     const { subscription } = getOnlineState();
-    if (!subscription) return { premium: false, productId: null, expiresAt: null };
+    if (!subscription) return FREE_ENTITLEMENT;
     return { premium: clock.now() < subscription.expiresAt, ...subscription };
   }
 
