@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTheme } from 'react-native-paper';
 
 import type { DateTimePickerProps } from '@/shared/services/dateTimePicker';
+import { fontFamily, layout, radius, spacing, typography, useTheme } from '@/shared/theme';
 
 import { applyPickerText, formatPickerText } from '../dateTimeText';
 
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, value, maximum, accessibilityLabel, onChange } = props;
-  const { colors, dark, fonts } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <input
       type={mode}
@@ -18,15 +18,15 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
         if (target.value) onChange(applyPickerText(mode, value, target.value));
       }}
       style={{
-        height: 44,
-        padding: '0 12px',
+        height: layout.minTarget,
+        padding: `0 ${spacing.md}px`,
         border: 'none',
-        borderRadius: 12,
-        background: colors.surfaceVariant,
-        color: colors.onSurface,
-        colorScheme: dark ? 'dark' : 'light',
-        fontFamily: fonts.bodyLarge.fontFamily,
-        fontSize: 15,
+        borderRadius: radius.control,
+        background: colors.inputBackground,
+        color: colors.text,
+        colorScheme: isDark ? 'dark' : 'light',
+        fontFamily: fontFamily.medium,
+        fontSize: typography.body.fontSize,
       }}
     />
   );

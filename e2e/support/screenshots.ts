@@ -2,10 +2,11 @@ import { mkdir, writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { THEME_NAMES } from '@/shared/theme/themeName';
+
 import { restartApp } from './app';
 import { DEVICES, emulateDevice, type DeviceName } from './devices';
 
-const THEMES = ['dark', 'sepia', 'midnight', 'forest', 'light'] as const;
 const SETTLE_INTERVAL_MS = 300;
 /** A running countdown may never give two equal frames. */
 const MAX_FRAME_COUNT = 6;
@@ -40,7 +41,7 @@ export async function captureSizes(page: Page, name: string): Promise<void> {
 
 /** Restarts the app as premium in each theme, and captures its route as `<name>-<theme>`. */
 export async function captureThemes(page: Page, name: string): Promise<void> {
-  for (const theme of THEMES) {
+  for (const theme of THEME_NAMES) {
     await restartApp(page, { premium: true, theme });
     await captureScreen(page, `${name}-${theme}`);
   }

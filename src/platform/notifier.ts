@@ -1,11 +1,11 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import * as z from 'zod/mini';
 
 import type {
   NotificationAction,
   NotificationPermission,
   NotificationResponse,
+  NotificationSubject,
   Notifier,
   ScheduledNotification,
 } from '@/shared/services/notifier';
@@ -21,8 +21,6 @@ const SILENT_CHANNEL_ID = 'timer-silent';
 
 /** Each action is the only button of a category with the same identifier. */
 const ACTIONS: NotificationAction[] = ['startBreak', 'startFocus', 'extend'];
-
-const subjectSchema = z.object({ sessionId: z.string(), plannedMin: z.number() });
 
 async function registerChannelsAndCategories(): Promise<void> {
   const channel = {
@@ -89,14 +87,11 @@ function subscribeToResponses(listener: (response: NotificationResponse) => void
   function handleResponse(response: Notifications.NotificationResponse): void {
     const { identifier, content } = response.notification.request;
     Notifications.clearLastNotificationResponse();
-    const subject = subjectSchema.safeParse(content.data?.subject);
-    // Android also reports a tap on the lock-screen countdown, which has no subject.
-    if (!subject.success) return;
     // Android leaves a notification in the shade after a press on its button.
     Notifications.dismissNotificationAsync(identifier).catch(console.warn);
     listener({
       action: ACTIONS.find((action) => action === response.actionIdentifier) ?? null,
-      subject: subject.data,
+      subject: content.data?.subject as NotificationSubject,
     });
   }
 
