@@ -2,10 +2,23 @@ import type { sessions } from '@/shared/database/schema';
 import type { SyncedRecord } from '@/shared/database/syncedRecords';
 import type { Limit } from '@/shared/limits';
 import { removeNulCharacters, truncateCodePoints } from '@/shared/text';
-import { SECOND_MS } from '@/shared/time';
+import { MINUTE_SEC, SECOND_MS } from '@/shared/time';
 
 export type Session = SyncedRecord<typeof sessions>;
 export type Phase = Session['phase'];
+/** The fields that lists and exports show. */
+export type SessionSummary = Pick<
+  Session,
+  | 'id'
+  | 'status'
+  | 'startedAt'
+  | 'endedAt'
+  | 'plannedMin'
+  | 'actualSec'
+  | 'tagId'
+  | 'note'
+  | 'manual'
+>;
 
 /** In code points. */
 export const MAX_NOTE_LENGTH = 200;
@@ -56,4 +69,13 @@ export function createUnpausedSpan(
 
 export function normalizeNote(note: string): string {
   return truncateCodePoints(removeNulCharacters(note).trim(), MAX_NOTE_LENGTH);
+}
+
+export function getWholeMinutes(durationSec: number): number {
+  return Math.floor(durationSec / MINUTE_SEC);
+}
+
+/** Includes pauses. */
+export function getEndTime(session: Pick<Session, 'startedAt' | 'endedAt' | 'actualSec'>): number {
+  return session.endedAt ?? session.startedAt + session.actualSec * SECOND_MS;
 }

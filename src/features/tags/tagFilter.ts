@@ -25,3 +25,10 @@ export function matchesTagFilter(
   const tag = resolveTag(lookup, tagId);
   return filter.kind === 'untagged' ? tag === null : tag?.id === filter.tagId;
 }
+
+/** Follows a merge of the filter's tag, and returns `ALL_TAGS` if it has been deleted. */
+export function resolveTagFilter(filter: TagFilter, lookup: TagLookup): TagFilter {
+  if (filter.kind !== 'tag') return filter;
+  const tag = resolveTag(lookup, filter.tagId);
+  return tag ? { kind: 'tag', tagId: tag.id } : ALL_TAGS;
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { resolveTag } from '@/features/tags/tagLookup';
+import { useTagLookup } from '@/features/tags/useTags';
+import { ColorDot } from '@/shared/components/ColorDot';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatTime } from '@/shared/format/time';
+import { layout, spacing } from '@/shared/theme';
+
+import { getWholeMinutes, type SessionSummary } from './session';
+import { StatusBadge } from './StatusBadge';
+import { strings } from './strings';
+
+const TIME_COLUMN_WIDTH = 46;
+const MIN_LABEL_WIDTH = 88;
+const CLOCK_DIGITS = /\d+\D\d+/;
+
+/** A finished focus session. A press opens its detail screen. */
+export function SessionRow({ session }: { session: SessionSummary }): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const tag = resolveTag(useTagLookup(), session.tagId);
+  const time = formatTime(session.startedAt);
+  const digits = CLOCK_DIGITS.exec(time)?.[0] ?? time;
+  const dayPeriod = time.replace(digits, '').trim();
+  const title = tag?.name ?? strings.untaggedTitle;
+  const details = [
+    strings.minutes(getWholeMinutes(session.actualSec), session.plannedMin),
+    session.note.replace(/\s+/g, ' ') || (session.manual && strings.manual),
+  ].filter(Boolean);
+  const status = session.status === 'completed' ? strings.completed : strings.abandoned;
+
+  return (
+    <Touchable
+      aria-label={[time, title, ...details, status].join(', ')}
+      onPress={() => router.navigate(`/session/${session.id}`)}
+      style={styles.row}
+    >
+      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+        <Text weight="semibold" tabular>
+          {digits}
+        </Text>
+        {dayPeriod !== '' && (
+          <Text variant="footnote" color="textSecondary">
+            {dayPeriod}
+          </Text>
+        )}
+      </View>
+      <View style={styles.body}>
+        <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+          <View style={styles.titleLine}>
+            {tag && <ColorDot color={tag.color} />}
+            <Text weight="semibold" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+          </View>
+          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+            {details.join(' · ')}
+          </Text>
+        </View>
+        <StatusBadge status={session.status} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: layout.rowHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+});
