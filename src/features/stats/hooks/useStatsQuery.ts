@@ -1,0 +1,63 @@
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Database } from '@/shared/database/database';
+import { sessions } from '@/shared/database/schema';
+import { useDatabase } from '@/shared/database/useDatabase';
+
+import type { RunningFocus } from '../runningFocus';
+import { listActiveStartTimes } from '../statsRepository';
+
+interface StatsQuery<Data> {
+  queryKey: QueryKey;
+  /** Reads finished sessions. May use several transactions, and may stop once `signal` aborts. */
+  read(database: Database, signal: AbortSignal): Promise<Data>;
+  runningFocus: RunningFocus | null;
+  /** While false, a change to the sessions only marks the data stale. */
+  isVisible: boolean;
+}
+
+export interface StatsResult<Data> {
+  /** Stays at the previous key's value while a new key loads. */
+  data: Data | undefined;
+  isError: boolean;
+  retry(): void;
+}
+
+/** Also returns the running session to add to `data`, which is null if `data` already counts it. */
+export function useStatsQuery<Data>(
+  query: StatsQuery<Data>,
+): StatsResult<Data> & { runningFocus: RunningFocus | null } {
+  const database = useDatabase();
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['stats', ...query.queryKey],
+    queryFn: async ({ signal }) => ({
+      stored: await query.read(database, signal),
+      activeStartTimes: await database.read(listActiveStartTimes),
+    }),
+    meta: { tables: [sessions] },
+    placeholderData: keepPreviousData,
+    subscribed: query.isVisible,
+  });
+
+  // The timer and this query reload separately when a session ends. Counting the last running
+  // session for as long as `data` omits it keeps a total from dipping or doubling in between.
+  const lastFocus = useLastRunningFocus(query.runningFocus);
+  const isOmitted = lastFocus !== null && data?.activeStartTimes.includes(lastFocus.startedAt);
+  return {
+    data: data?.stored,
+    runningFocus: isOmitted ? lastFocus : null,
+    isError,
+    retry: () => void refetch(),
+  };
+}
+
+function useLastRunningFocus(runningFocus: RunningFocus | null): RunningFocus | null {
+  const [lastFocus, setLastFocus] = useState(runningFocus);
+  const hasChanged =
+    runningFocus?.startedAt !== lastFocus?.startedAt ||
+    runningFocus?.elapsedSec !== lastFocus?.elapsedSec ||
+    runningFocus?.tagId !== lastFocus?.tagId;
+  if (runningFocus && hasChanged) setLastFocus(runningFocus);
+  return lastFocus;
+}
