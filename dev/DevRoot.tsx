@@ -3,6 +3,7 @@ import { lazy, Suspense, type ReactElement } from 'react';
 import { createRoot } from '@/root';
 
 import { createDevServices } from './devServices';
+import { DevMenu } from './menu/DevMenu';
 
 const App = lazy(async () => ({ default: createRoot(await createDevServices()) }));
 
@@ -10,6 +11,7 @@ export function DevRoot(): ReactElement {
   return (
     <Suspense>
       <App />
+      <DevMenu />
     </Suspense>
   );
 }

@@ -2,14 +2,19 @@ import Constants from 'expo-constants';
 
 import { createPlatformServices } from '@/platform/services';
 import { reloadOnTimeZoneChange } from '@/platform/timeZone';
+import type { LockScreen } from '@/shared/services/lockScreen';
 import type { Notifier } from '@/shared/services/notifier';
 
 import type { DeviceServices } from './devServices';
 import { useDevSettings } from './devSettings';
 import { getServerUrl } from './serverUrl';
 
-/** The system knows nothing of the moved clock or the denied permission. */
-function applyDevSettings(notifier: Notifier): Notifier {
+/** The system knows nothing of the moved clock. */
+function toSystemTime(devTime: number): number {
+  return devTime - useDevSettings.getState().clockOffsetMs;
+}
+
+function wrapNotifier(notifier: Notifier): Notifier {
   const isDenied = (): boolean => useDevSettings.getState().notificationPermission === 'denied';
   return {
     ...notifier,
@@ -17,15 +22,30 @@ function applyDevSettings(notifier: Notifier): Notifier {
     requestPermission: async () => (isDenied() ? 'denied' : notifier.requestPermission()),
     async schedule(notification) {
       if (isDenied()) return;
-      const fireAt = notification.fireAt - useDevSettings.getState().clockOffsetMs;
-      await notifier.schedule({ ...notification, fireAt });
+      await notifier.schedule({ ...notification, fireAt: toSystemTime(notification.fireAt) });
     },
   };
 }
 
-export function createPhoneServices(): DeviceServices {
+function wrapLockScreen(lockScreen: LockScreen): LockScreen {
+  return {
+    setContent(content) {
+      if (content?.status !== 'running') return lockScreen.setContent(content);
+      return lockScreen.setContent({
+        ...content,
+        startsAt: toSystemTime(content.startsAt),
+        endsAt: toSystemTime(content.endsAt),
+      });
+    },
+  };
+}
+
+export async function createPhoneServices(): Promise<DeviceServices> {
   reloadOnTimeZoneChange();
   const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   const services = createPlatformServices(getServerUrl(metroHost));
-  return { ...services, notifier: applyDevSettings(services.notifier) };
+  const { notifier, lockScreen } = services;
+  // The clock may have moved since these were scheduled. The app schedules them again.
+  await Promise.all((await notifier.listScheduledIds()).map(notifier.cancel));
+  return { ...services, notifier: wrapNotifier(notifier), lockScreen: wrapLockScreen(lockScreen) };
 }

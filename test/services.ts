@@ -42,6 +42,7 @@ const offlineTransport: HttpTransport = {
 export interface TestServices extends Services {
   notifier: FakeNotifier;
   chime: { play: jest.Mock };
+  lockScreen: { setContent: jest.Mock };
   files: FakeFiles;
   printer: FakePrinter;
   billingStore: FakeBillingStore;
@@ -70,6 +71,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     flagStore: createMemoryStore(),
     notifier: new FakeNotifier(),
     chime: { play: jest.fn(async () => undefined) },
+    lockScreen: { setContent: jest.fn(async () => undefined) },
     billing: createFakeBilling(billingStore, clock),
     billingStore,
     files: new FakeFiles(),

@@ -42,6 +42,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
     flagStore: AsyncStorage,
     notifier,
     chime: { play: async () => console.info('[chime]') },
+    lockScreen: { setContent: async (content) => console.debug('[lock screen]', content) },
     files,
     printer,
     keyDerivation,

@@ -7,6 +7,7 @@ import { chime } from './chime';
 import { DateTimePicker } from './DateTimePicker';
 import { files, printer } from './files';
 import { keyDerivation } from './keyDerivation';
+import { createLockScreen } from './lockScreen';
 import { createNotifier } from './notifier';
 import { random } from './random';
 import { secureStore } from './secureStore';
@@ -23,6 +24,7 @@ export function createPlatformServices(serverUrl: string | null): Services {
     flagStore: AsyncStorage,
     notifier: createNotifier(),
     chime,
+    lockScreen: createLockScreen(),
     billing: createBilling({ secureStore, transport }),
     files,
     printer,

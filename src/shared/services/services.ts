@@ -4,6 +4,7 @@ import type { BillingService } from './billingService';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileService, Printer } from './files';
 import type { HttpTransport } from './httpTransport';
+import type { LockScreen } from './lockScreen';
 import type { Chime, Notifier } from './notifier';
 import type { SqlConnection } from './sqlConnection';
 import type { Clock, KeyDerivation, KeyValueStore, RandomSource } from './system';
@@ -17,6 +18,7 @@ export interface Services {
   flagStore: KeyValueStore;
   notifier: Notifier;
   chime: Chime;
+  lockScreen: LockScreen;
   billing: BillingService;
   files: FileService;
   printer: Printer;
