@@ -14,6 +14,8 @@ interface EmptyStateProps {
   message?: string;
   action?: Action;
   tone?: Tone;
+  /** Shown between the icon and the title. */
+  badge?: ReactNode;
   /** A smaller layout for use inside a card or sheet. */
   compact?: boolean;
   children?: ReactNode;
@@ -25,12 +27,14 @@ export function EmptyState({
   message,
   action,
   tone,
+  badge,
   compact,
   children,
 }: EmptyStateProps): ReactElement {
   return (
     <View style={[styles.container, compact && styles.compactContainer]}>
       <IconTile icon={icon} tone={tone} size={compact ? 52 : iconSize.xl * 2} />
+      {badge}
       <View style={styles.labels}>
         <Text role="heading" variant={compact ? 'headline' : 'title'} align="center">
           {title}

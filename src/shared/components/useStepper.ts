@@ -1,14 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { playHaptic } from '@/shared/haptics';
+import { clamp, type Limit } from '@/shared/limits';
 
-export interface StepperOptions {
+export interface StepperOptions extends Limit {
   value: number;
-  min: number;
-  max: number;
   step?: number;
-  /** The new value stays on screen until a returned promise settles. */
-  onChange(value: number): unknown;
+  onChange(value: number): void;
 }
 
 type Direction = 1 | -1;
@@ -24,6 +22,8 @@ interface Stepper {
 }
 
 const REPEAT_INTERVAL_MS = 90;
+/** After this, a committed value that was never saved reverts to `value`. */
+const PENDING_TIMEOUT_MS = 1000;
 
 /** The next multiple of `step` after `value` in `direction`. */
 function getNextValue(value: number, direction: Direction, step: number): number {
@@ -31,38 +31,44 @@ function getNextValue(value: number, direction: Direction, step: number): number
   return (round(value / step) + direction) * step;
 }
 
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 export function useStepper({ value, min, max, step = 1, onChange }: StepperOptions): Stepper {
+  /** Text being typed, or the running value while a button is held. */
   const [draft, setDraft] = useState<string | null>(null);
+  /** A committed value that `value` does not reflect yet. */
+  const [pendingValue, setPendingValue] = useState<number | null>(null);
   const [isClamped, setIsClamped] = useState(false);
   const [repeatDirection, setRepeatDirection] = useState<Direction | null>(null);
+  if (pendingValue === value) setPendingValue(null);
+
   const draftValue = Math.round(parseFloat(draft?.replace(',', '.') ?? ''));
-  const currentValue = Number.isNaN(draftValue) ? value : draftValue;
+  const currentValue = Number.isNaN(draftValue) ? (pendingValue ?? value) : draftValue;
+
+  useEffect(() => {
+    if (pendingValue === null) return;
+    const timeout = setTimeout(() => setPendingValue(null), PENDING_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [pendingValue]);
 
   useEffect(() => {
     if (repeatDirection === null) return;
     const timeout = setTimeout(() => {
       const nextValue = getNextValue(currentValue, repeatDirection, step);
-      setDraft(String(clampValue(nextValue, min, max)));
+      setDraft(String(clamp(nextValue, { min, max })));
     }, REPEAT_INTERVAL_MS);
     return () => clearTimeout(timeout);
   }, [repeatDirection, currentValue, step, min, max]);
 
-  async function commitValue(requestedValue: number): Promise<void> {
-    const clampedValue = clampValue(requestedValue, min, max);
-    const committedText = String(clampedValue);
+  function commitValue(requestedValue: number): void {
+    const clampedValue = clamp(requestedValue, { min, max });
     setIsClamped(clampedValue !== requestedValue);
     playHaptic(clampedValue === requestedValue ? 'selection' : 'warning');
-    setDraft(committedText);
-    await Promise.allSettled([onChange(clampedValue)]);
-    setDraft((latestDraft) => (latestDraft === committedText ? null : latestDraft));
+    setDraft(null);
+    setPendingValue(clampedValue);
+    onChange(clampedValue);
   }
 
   return {
-    text: draft ?? String(value),
+    text: draft ?? String(currentValue),
     isClamped,
     setText: setDraft,
     commitText() {
@@ -71,15 +77,15 @@ export function useStepper({ value, min, max, step = 1, onChange }: StepperOptio
         setDraft(null);
         setIsClamped(true);
       } else {
-        void commitValue(draftValue);
+        commitValue(draftValue);
       }
     },
-    stepOnce: (direction) => void commitValue(getNextValue(currentValue, direction, step)),
+    stepOnce: (direction) => commitValue(getNextValue(currentValue, direction, step)),
     startRepeat: setRepeatDirection,
     stopRepeat() {
       if (repeatDirection === null) return;
       setRepeatDirection(null);
-      void commitValue(currentValue);
+      commitValue(currentValue);
     },
   };
 }

@@ -1,0 +1,50 @@
+import Check from 'lucide-react-native/icons/check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import History from 'lucide-react-native/icons/history';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Palette from 'lucide-react-native/icons/palette';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@/shared/components/IconTile';
+import { Text } from '@/shared/components/Text';
+import { iconSize, spacing, useTheme } from '@/shared/theme';
+
+import { strings } from './strings';
+
+const BENEFITS = [
+  { icon: Grid3x3, ...strings.benefits.insights },
+  { icon: Tags, ...strings.benefits.tags },
+  { icon: History, ...strings.benefits.history },
+  { icon: FileDown, ...strings.benefits.export },
+  { icon: LockKeyhole, ...strings.benefits.sync },
+  { icon: Palette, ...strings.benefits.themes },
+];
+
+export function BenefitList({ isUnlocked = false }: { isUnlocked?: boolean }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.list}>
+      {BENEFITS.map(({ icon, title, subtitle }) => (
+        <View key={title} accessible style={styles.benefit}>
+          <IconTile icon={icon} />
+          <View style={styles.labels}>
+            <Text weight="semibold">{title}</Text>
+            <Text variant="footnote" color="textSecondary">
+              {subtitle}
+            </Text>
+          </View>
+          {isUnlocked && <Check size={iconSize.md} color={colors.breakAccent} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+});
