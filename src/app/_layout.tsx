@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { EntitlementRuntime } from '@/features/billing/EntitlementRuntime';
 import { useSettings } from '@/features/preferences/useSettings';
 import { useThemeName } from '@/features/settings/useThemeName';
+import { TimerRuntime } from '@/features/timer/TimerRuntime';
 import { setHapticsEnabled } from '@/shared/haptics';
 import { DatabaseProvider } from '@/shared/shell/DatabaseProvider';
 import { RootStack } from '@/shared/shell/RootStack';
@@ -38,6 +39,7 @@ function App(): ReactElement {
     <ThemeProvider name={themeName}>
       <EntitlementRuntime />
       <RootStack />
+      <TimerRuntime />
     </ThemeProvider>
   );
 }

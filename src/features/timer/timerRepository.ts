@@ -2,10 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { and, desc, eq } from 'drizzle-orm';
 
-import { readSettings } from '@/features/preferences/settingsRepository';
+import { readSettings, updateSettings } from '@/features/preferences/settingsRepository';
 import type { Session } from '@/features/sessions/session';
 import { buildStartCondition, IS_ACTIVE, IS_FOCUS } from '@/features/sessions/sessionConditions';
-import { findSession } from '@/features/sessions/sessionRepository';
+import { findSession, updateSession } from '@/features/sessions/sessionRepository';
 import { activeTimer, sessions } from '@/shared/database/schema';
 import { getAutomaticStamp } from '@/shared/database/stamps';
 import { mergeRecords, saveRecords } from '@/shared/database/syncedRecords';
@@ -32,7 +32,8 @@ export async function readTimerState(tx: Transaction): Promise<TimerState> {
   const record = await readActiveTimer(tx);
   const { phase, cycleIndex, cycleCompleted } = session ?? (await readReadyPosition(tx, record));
   const position = { phase, cycleIndex, cycleCompleted };
-  return { session, position, record, clockOffsetMs: tx.clockOffsetMs };
+  const isFromOtherDevice = session !== null && session.deviceId !== tx.deviceId;
+  return { session, position, record, clockOffsetMs: tx.clockOffsetMs, isFromOtherDevice };
 }
 
 /** Returns the records written, or null when the command was stale. A due completion wins. */
@@ -46,6 +47,14 @@ export async function runTimerCommand(
   await saveRecords(tx, sessions, transition.sessions);
   await saveRecords(tx, activeTimer, [transition.record]);
   return transition;
+}
+
+/** Tags the active session, if there is one, and those that follow. */
+export async function selectTag(tx: WriteTransaction, tagId: string | null): Promise<void> {
+  await advanceTimer(tx);
+  await updateSettings(tx, { selectedTagId: tagId });
+  const [session] = await listActiveSessions(tx);
+  if (session && session.tagId !== tagId) await updateSession(tx, session.id, { tagId });
 }
 
 /** Applies what the clock alone causes, and returns the sessions that completed. Idempotent. */

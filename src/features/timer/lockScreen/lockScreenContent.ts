@@ -6,12 +6,12 @@ import type { LockScreenContent } from '@/shared/services/lockScreen';
 import { MINUTE_MS } from '@/shared/time';
 
 import { getPlannedSec, type PausedSession } from '../machine/countdown';
-import { isLongBreak } from '../machine/phaseSequence';
+import { getPhaseKind } from '../machine/phaseSequence';
 import { projectPhases, type ProjectedPhase, type TimerState } from '../machine/timerState';
 import { strings } from './strings';
 
 function getPhaseName(session: Session, settings: Settings): string {
-  return strings.phaseNames[isLongBreak(session, settings) ? 'longBreak' : session.phase];
+  return strings.phaseNames[getPhaseKind(session, settings)];
 }
 
 function getPausedContent(session: PausedSession, settings: Settings): LockScreenContent {

@@ -22,13 +22,14 @@ function isEndOfSet(position: CyclePosition, settings: SyncedSettings): boolean 
   return position.cycleCompleted && (position.cycleIndex + 1) % getSetSize(settings) === 0;
 }
 
-export function isLongBreak(position: CyclePosition, settings: SyncedSettings): boolean {
-  return settings.longBreakOn && isEndOfSet(position, settings);
+export type PhaseKind = 'focus' | 'break' | 'longBreak';
+
+export function getPhaseKind(position: CyclePosition, settings: SyncedSettings): PhaseKind {
+  return settings.longBreakOn && isEndOfSet(position, settings) ? 'longBreak' : position.phase;
 }
 
 export function getPhaseMin(position: CyclePosition, settings: SyncedSettings): number {
-  if (position.phase === 'focus') return settings.focusMin;
-  return isLongBreak(position, settings) ? settings.longBreakMin : settings.breakMin;
+  return settings[`${getPhaseKind(position, settings)}Min`];
 }
 
 /** The position that follows when the phase at `position` runs to its end. */

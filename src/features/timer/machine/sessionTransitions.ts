@@ -94,7 +94,8 @@ export function correctClockSetback(session: ActiveSession, time: DeviceTime): A
   };
 }
 
-function recordElapsedTime(session: RunningSession, elapsedSec: number): Session {
+/** Closes the running interval at `elapsedSec`. */
+export function recordElapsedTime(session: RunningSession, elapsedSec: number): Session {
   const interval = {
     startedAt: getResumedAt(session),
     durationSec: elapsedSec - session.actualSec,

@@ -19,6 +19,7 @@ export interface TimerState {
   record: ActiveTimer | null;
   /** This device's offset from server time. */
   clockOffsetMs: number;
+  isFromOtherDevice: boolean;
 }
 
 export function createActiveTimer(

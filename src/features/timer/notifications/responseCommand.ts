@@ -1,0 +1,14 @@
+import type { NotificationResponse } from '@/shared/services/notifier';
+
+import type { TimerCommand } from '../machine/commands';
+
+/** The command names the notification's session, so it does nothing once the timer has moved on. */
+export function getResponseCommand(
+  { action, subject }: NotificationResponse,
+  tagId: string | null,
+): TimerCommand | null {
+  if (action === null) return null;
+  if (action === 'extend') return { type: 'extend', ...subject };
+  const phase = action === 'startBreak' ? 'break' : 'focus';
+  return { type: 'start', phase, tagId, lastSessionId: subject.sessionId };
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { NotificationResponse } from '@/shared/services/notifier';
+import { useServices } from '@/shared/services/services';
+
+import { useNextTagId, useTimerCommand } from '../useTimerCommand';
+import { getResponseCommand } from './responseCommand';
+
+/** Runs the action of a pressed notification and shows the Timer. */
+export function useNotificationResponses(): void {
+  const { notifier } = useServices();
+  const runCommand = useTimerCommand();
+  const tagId = useNextTagId();
+
+  const handleResponse = useEffectEvent((response: NotificationResponse) => {
+    const command = getResponseCommand(response, tagId);
+    if (command) runCommand(command);
+    router.navigate('/');
+  });
+  useEffect(
+    () => notifier.subscribeToResponses((response) => handleResponse(response)),
+    [notifier],
+  );
+}

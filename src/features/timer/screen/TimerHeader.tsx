@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStreaks } from '@/features/stats/hooks/useStreaks';
+import { TagPickerChip } from '@/features/tags/TagPickerChip';
+import { Chip } from '@/shared/components/Chip';
+import { useDatabaseMutation } from '@/shared/database/useDatabase';
+import { layout, spacing } from '@/shared/theme';
+
+import { strings } from '../strings';
+import { selectTag } from '../timerRepository';
+import { useRunningFocus } from '../useRunningFocus';
+import { useNextTagId } from '../useTimerCommand';
+import { useTimerState } from '../useTimerState';
+
+export function TimerHeader(): ReactElement {
+  const { session } = useTimerState();
+  const nextTagId = useNextTagId();
+  const { mutate: saveTag } = useDatabaseMutation(selectTag);
+
+  return (
+    <View style={styles.header}>
+      <TagPickerChip tagId={session ? session.tagId : nextTagId} onChange={saveTag} />
+      <StreakChip />
+    </View>
+  );
+}
+
+function StreakChip(): ReactElement | null {
+  const streaks = useStreaks(useRunningFocus());
+  if (!streaks) return null;
+  return (
+    <View>
+      <Chip
+        icon={Flame}
+        label={strings.streak(streaks.current)}
+        accessibilityLabel={strings.streakLabel(streaks.current)}
+        onPress={() => router.navigate('/stats')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: layout.minTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

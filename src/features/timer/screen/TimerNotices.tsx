@@ -1,0 +1,41 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/shared/components/Banner';
+import { useServices } from '@/shared/services/services';
+
+import type { PermissionControl } from '../notifications/useNotificationPermission';
+import { strings } from '../strings';
+import { useTimerState } from '../useTimerState';
+import { CompletionBanner } from './CompletionBanner';
+
+export function TimerNotices({
+  permission,
+  wasRequested,
+  request,
+}: PermissionControl): ReactElement {
+  const { notifier } = useServices();
+  const { isFromOtherDevice } = useTimerState();
+  // After a first refusal, Android still allows the prompt.
+  const isRefused = permission === 'denied' || (permission === 'undetermined' && wasRequested);
+  const permissionAction =
+    permission === 'denied'
+      ? { label: strings.permission.openSettings, onPress: () => notifier.openSystemSettings() }
+      : { label: strings.permission.request, onPress: () => request() };
+
+  return (
+    <>
+      <CompletionBanner />
+      {isRefused && (
+        <Banner
+          tone="focus"
+          icon={BellOff}
+          message={strings.permission.message}
+          action={permissionAction}
+        />
+      )}
+      {isFromOtherDevice && <Banner icon={MonitorSmartphone} message={strings.otherDevice} />}
+    </>
+  );
+}
