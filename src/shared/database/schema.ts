@@ -144,9 +144,19 @@ export const entitlement = sqliteTable('entitlement', {
 
 export const syncState = sqliteTable('sync_state', {
   id: integer('id').primaryKey(),
-  /** Server time minus device time at the last pull. */
+  /** Server time minus device time. */
   clockOffsetMs: integer('clock_offset_ms').notNull(),
+  /** The device time of the last pull that changed this row; `null` before the first pull ever. */
   lastPulledAt: integer('last_pulled_at'),
-  keyCreated: integer('key_created', { mode: 'boolean' }).notNull(),
+  /** The account that this database's records were last synced with. */
+  accountId: text('account_id'),
+  /** The sync key that `cursor` and every `dirty` flag refer to; `null` until one is created. */
+  keyId: text('key_id'),
   cursor: text('cursor'),
+  /** Set until the first complete pull from `accountId`, during which its settings win. */
+  joining: integer('joining', { mode: 'boolean' }).notNull(),
+  /** A page changed rows, and the last page of its pull has not been applied yet. */
+  unreconciled: integer('unreconciled', { mode: 'boolean' }).notNull(),
+  /** The number of records up to `cursor` that failed to decrypt or validate. */
+  skippedCount: integer('skipped_count').notNull(),
 });

@@ -84,8 +84,12 @@ CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`clock_offset_ms` integer NOT NULL,
 	`last_pulled_at` integer,
-	`key_created` integer NOT NULL,
-	`cursor` text
+	`account_id` text,
+	`key_id` text,
+	`cursor` text,
+	`joining` integer NOT NULL,
+	`unreconciled` integer NOT NULL,
+	`skipped_count` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `tags` (
