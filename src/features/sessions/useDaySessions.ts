@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { endOfDay } from 'date-fns/endOfDay';
 
 import { sessions } from '@/shared/database/schema';
 import { useDatabaseQuery } from '@/shared/database/useDatabase';
 
+import { getDayRange } from './dayRange';
 import type { SessionSummary } from './session';
 import { buildStartCondition } from './sessionConditions';
 import { listFinishedSessions } from './sessionQueries';
@@ -15,7 +15,7 @@ export function useDaySessions(dayStart: number): UseQueryResult<SessionSummary[
     tables: [sessions],
     read: (tx) =>
       listFinishedSessions(tx, {
-        condition: buildStartCondition({ start: dayStart, end: endOfDay(dayStart).getTime() + 1 }),
+        condition: buildStartCondition(getDayRange(dayStart)),
         order: 'newestFirst',
       }),
   });

@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
-import { FormTextField } from '@/shared/components/FormTextField';
 import { useDatabaseMutation } from '@/shared/database/useDatabase';
 import { spacing } from '@/shared/theme';
 
 import { strings } from './strings';
-import { MAX_TAG_COUNT, MAX_TAG_NAME_LENGTH, suggestTagColor, type Tag } from './tag';
-import { createTagNameRules } from './tagNameRules';
+import { MAX_TAG_COUNT, suggestTagColor, type Tag } from './tag';
+import { TagNameField } from './TagNameField';
 import { createTag } from './tagRepository';
 import { useTags } from './useTags';
 
@@ -19,12 +18,14 @@ import { useTags } from './useTags';
 export function InlineTagForm({ onCreate }: { onCreate(tag: Tag): void }): ReactElement {
   const tags = useTags();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: '', color: suggestTagColor(tags) },
+  });
   const creation = useDatabaseMutation(createTag);
-  const submitForm = handleSubmit(async ({ name }) => {
+  const submitForm = handleSubmit(async (values) => {
     if (creation.isPending) return;
     // `useDatabaseMutation` reports a failure, and the form keeps its text.
-    await creation.mutateAsync({ name, color: suggestTagColor(tags) }).then(onCreate, () => {});
+    await creation.mutateAsync(values).then(onCreate, () => {});
   });
 
   if (!isExpanded) {
@@ -41,18 +42,7 @@ export function InlineTagForm({ onCreate }: { onCreate(tag: Tag): void }): React
   }
   return (
     <View style={styles.form}>
-      <FormTextField
-        control={control}
-        name="name"
-        rules={createTagNameRules(tags)}
-        label={strings.name}
-        placeholder={strings.namePlaceholder}
-        characterLimit={MAX_TAG_NAME_LENGTH}
-        autoFocus
-        returnKeyType="done"
-        submitBehavior="submit"
-        onSubmitEditing={() => void submitForm()}
-      />
+      <TagNameField control={control} otherTags={tags} autoFocus onSubmit={submitForm} />
       <Button label={strings.picker.add} loading={creation.isPending} onPress={submitForm} />
     </View>
   );

@@ -4,6 +4,9 @@ import { countCodePoints, removeNulCharacters } from '@/shared/text';
 
 export type Tag = SyncedRecord<typeof tags>;
 
+/** Totals of finished focus sessions. A tag without sessions has no entry. */
+export type TagUsageById = Record<string, { sessionCount: number; focusSec: number }>;
+
 export const MAX_TAG_COUNT = 50;
 export const MAX_TAG_NAME_LENGTH = 20;
 
