@@ -1,0 +1,1 @@
+export { AddEntryScreen as default } from '@/features/history/entry/AddEntryScreen';
