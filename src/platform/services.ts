@@ -16,8 +16,9 @@ import { createTransport } from './transport';
 
 export function createPlatformServices(serverUrl: string | null): Services {
   const transport = createTransport(serverUrl);
+  const clock = { now: Date.now };
   return {
-    clock: { now: Date.now },
+    clock,
     random,
     openConnection,
     secureStore,
@@ -25,7 +26,7 @@ export function createPlatformServices(serverUrl: string | null): Services {
     notifier: createNotifier(),
     chime,
     lockScreen: createLockScreen(),
-    billing: createBilling({ secureStore, transport }),
+    billing: createBilling({ secureStore, transport, clock }),
     files,
     printer,
     keyDerivation,

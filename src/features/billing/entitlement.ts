@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/shared/services/billingService';
 import { DAY_MS } from '@/shared/time';
 
-const OFFLINE_GRACE_MS = 3 * DAY_MS;
+export const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 export interface CachedEntitlement extends Entitlement {
   /** The time of the last check that reached the provider. */

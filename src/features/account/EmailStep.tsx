@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { isApiError } from '@/shared/api/apiError';
+import { Button } from '@/shared/components/Button';
+import { FormTextField } from '@/shared/components/FormTextField';
+
+import { FormColumn } from './FormColumn';
+import { FormHeading } from './FormHeading';
+import { LockoutBanner } from './LockoutBanner';
+import { RequestErrorBanner } from './RequestErrorBanner';
+import { emailFormSchema } from './signInRules';
+import { strings } from './strings';
+import { useLockout, useRequestCode } from './useSignIn';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const { mutate: requestCode, isPending, error } = useRequestCode();
+  const lockout = useLockout(error);
+  const hasOwnMessage = isApiError(error, 'invalidRequest') || isApiError(error, 'rateLimited');
+
+  const submitForm = handleSubmit(({ email }) => {
+    if (isPending) return;
+    requestCode(email, {
+      onSuccess: () => onCodeSent(email),
+      onError(error) {
+        if (isApiError(error, 'invalidRequest')) {
+          setError('email', { message: strings.email.invalid });
+        }
+      },
+    });
+  });
+
+  return (
+    <FormColumn>
+      <FormHeading icon={Mail} title={strings.email.title} message={strings.email.message} />
+      <FormTextField
+        control={control}
+        name="email"
+        label={strings.email.label}
+        placeholder={strings.email.placeholder}
+        hint={strings.email.hint}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onSubmitEditing={() => void submitForm()}
+      />
+      {lockout && <LockoutBanner {...lockout} />}
+      {error && !hasOwnMessage && <RequestErrorBanner error={error} />}
+      <Button
+        label={isPending ? strings.email.submitting : strings.email.submit}
+        loading={isPending}
+        onPress={submitForm}
+      />
+    </FormColumn>
+  );
+}

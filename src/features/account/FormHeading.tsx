@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconTile } from '@/shared/components/IconTile';
+import { Text } from '@/shared/components/Text';
+import type { IconComponent } from '@/shared/components/types';
+import { spacing, type Tone } from '@/shared/theme';
+
+/** In a shorter window the icon would push the form under the keyboard. */
+const MIN_HEIGHT_FOR_ICON = 700;
+
+interface FormHeadingProps {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  /** Shown in bold below `message`. */
+  emphasis?: string;
+  tone?: Tone;
+}
+
+export function FormHeading({
+  icon,
+  title,
+  message,
+  emphasis,
+  tone,
+}: FormHeadingProps): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.heading}>
+      {height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} tone={tone} size={64} />}
+      <View style={styles.labels}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <View>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+          {emphasis && (
+            <Text weight="semibold" align="center">
+              {emphasis}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.lg },
+  labels: { width: '100%', maxWidth: 340, gap: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { isApiError } from '@/shared/api/apiError';
+import { Banner } from '@/shared/components/Banner';
+import type { Action } from '@/shared/components/types';
+
+import { describeError } from './describeError';
+
+interface RequestErrorBannerProps {
+  error: Error;
+  action?: Action;
+}
+
+export function RequestErrorBanner({ error, action }: RequestErrorBannerProps): ReactElement {
+  const icon = isApiError(error, 'unreachable') ? WifiOff : CircleAlert;
+  return <Banner tone="error" icon={icon} message={describeError(error)} action={action} />;
+}
