@@ -1,7 +1,9 @@
+import { createBilling } from '@/platform/billing';
 import type { Services } from '@/shared/services/services';
 
 import { injectDatabaseFaults } from './databaseFaults';
 import { devClock, loadDevSettings, useDevSettings } from './devSettings';
+import { selectTransport } from './devTransport';
 import { createFakeBilling } from './fakeBilling';
 import { applyLaunchSetup } from './launchSetup';
 
@@ -19,10 +21,16 @@ async function createDeviceServices(): Promise<DeviceServices> {
 
 export async function createDevServices(): Promise<Services> {
   await loadDevSettings();
+  const deviceServices = await createDeviceServices();
+  const { secureStore, random } = deviceServices;
+  const transport = selectTransport(deviceServices.transport, random);
   const services = {
-    ...(await createDeviceServices()),
+    ...deviceServices,
     clock: devClock,
-    billing: createFakeBilling(useDevSettings, devClock),
+    transport,
+    billing: useDevSettings.getState().usesAccountBilling
+      ? createBilling({ secureStore, transport, clock: devClock })
+      : createFakeBilling(useDevSettings, devClock),
   };
 
   const { launchSetup } = useDevSettings.getState();

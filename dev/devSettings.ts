@@ -5,6 +5,7 @@ import type { NotificationPermission } from '@/shared/services/notifier';
 import type { Clock } from '@/shared/services/system';
 
 import { INITIAL_BILLING_STATE, type FakeBillingState } from './fakeBilling';
+import { NO_FAULTS, type ServerFaults } from './fakeServer/fakeAdapter';
 import type { LaunchSetup } from './launchSetup';
 import { DEV_SETTINGS_KEY } from './storageKeys';
 
@@ -16,7 +17,11 @@ export interface DevSettings extends FakeBillingState {
   permissionAnswer: 'granted' | 'denied';
   failWrites: boolean;
   failDatabaseOpen: boolean;
+  serverKind: 'real' | 'fake' | 'none';
   serverUrl: string | null;
+  serverFaults: ServerFaults;
+  /** Replaces the fake store with the release build's billing service. */
+  usesAccountBilling: boolean;
   menuVisible: boolean;
   /** Applied and cleared at the next launch. */
   launchSetup: LaunchSetup | null;
@@ -29,7 +34,10 @@ export const useDevSettings = create<DevSettings>(() => ({
   permissionAnswer: 'granted',
   failWrites: false,
   failDatabaseOpen: false,
+  serverKind: 'real',
   serverUrl: null,
+  serverFaults: NO_FAULTS,
+  usesAccountBilling: false,
   menuVisible: true,
   launchSetup: null,
 }));

@@ -9,6 +9,7 @@ import { PALETTES } from '@/shared/theme/palettes';
 import { useDevSettings } from '../devSettings';
 import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
+import { ServerSection } from './ServerSection';
 
 /** A handle in the left margin, where the app has no controls, and the menu that it opens. */
 export function DevMenu(): ReactElement | null {
@@ -37,6 +38,7 @@ export function DevMenu(): ReactElement | null {
         <Button label="Close" variant="secondary" onPress={() => setIsOpen(false)} />
         <DeviceSection />
         <BillingSection />
+        <ServerSection />
       </ScrollView>
     </Modal>
   );

@@ -12,7 +12,11 @@ export const emailFormSchema = z.object({
   // Only the shape is checked here; the server decides which addresses it can send to.
   email: z
     .string()
-    .check(z.trim(), z.toLowerCase(), z.regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, strings.email.invalid)),
+    .check(
+      z.trim(),
+      z.toLowerCase(),
+      z.regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, strings.email.invalid),
+    ),
 });
 
 /** Keeps the digits of typed or pasted text, such as "Your code: 123 456". */
