@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { EntitlementRuntime } from '@/features/billing/EntitlementRuntime';
 import { useSettings } from '@/features/preferences/useSettings';
 import { useThemeName } from '@/features/settings/useThemeName';
+import { SyncRuntime } from '@/features/sync/SyncRuntime';
 import { TimerRuntime } from '@/features/timer/TimerRuntime';
 import { setHapticsEnabled } from '@/shared/haptics';
 import { DatabaseProvider } from '@/shared/shell/DatabaseProvider';
@@ -38,6 +39,7 @@ function App(): ReactElement {
   return (
     <ThemeProvider name={themeName}>
       <EntitlementRuntime />
+      <SyncRuntime />
       <RootStack />
       <TimerRuntime />
     </ThemeProvider>

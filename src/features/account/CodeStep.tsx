@@ -9,6 +9,7 @@ import { playHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services/services';
 import { spacing } from '@/shared/theme';
 
+import { ButtonGroup } from './ButtonGroup';
 import { CodeInput } from './CodeInput';
 import { CodeStatus } from './CodeStatus';
 import { FormColumn } from './FormColumn';
@@ -81,7 +82,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       {error && !isCodeWrong && !isApiError(error, 'rateLimited') && (
         <RequestErrorBanner error={error} action={verification.error ? retryAction : undefined} />
       )}
-      <View style={styles.links}>
+      <ButtonGroup>
         {!lockout && (
           <Button
             variant="secondary"
@@ -98,12 +99,11 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
           label={strings.code.changeEmail}
           onPress={onChangeEmail}
         />
-      </View>
+      </ButtonGroup>
     </FormColumn>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md },
-  links: { gap: spacing.xs },
 });

@@ -67,7 +67,8 @@ export const strings = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'Your sessions stay on this device. To sync again you’ll need your passphrase.',
+    message:
+      'Your sessions stay on this device. Sync, and any Premium tied to this account, stop until you sign in again.',
     pendingTitle: (count: number) =>
       count === 1 ? '1 change hasn’t synced' : `${formatNumber(count)} changes haven’t synced`,
     pendingMessage:

@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { refreshEntitlement } from '@/features/billing/refreshEntitlement';
+import { useDatabase } from '@/shared/database/useDatabase';
+import { useServices } from '@/shared/services/services';
+
+import type { StatusAction } from '../describeStatus';
+import { useSetSyncOn, useSyncController } from '../useSync';
+
+export function useStatusActions(): Record<StatusAction, () => unknown> {
+  const controller = useSyncController();
+  const database = useDatabase();
+  const { billing } = useServices();
+  const setSyncOn = useSetSyncOn();
+  const accountConfirmation = useMutation({
+    mutationFn: controller.confirmAccount,
+    meta: { reportsWriteFailure: true },
+  });
+
+  return {
+    signIn: () => router.navigate('/sign-in'),
+    seePremium: () => router.navigate('/paywall'),
+    retry: () => controller.syncNow(),
+    async checkAgain() {
+      await refreshEntitlement(database, billing);
+      controller.syncNow();
+    },
+    confirmAccount: () => accountConfirmation.mutateAsync(),
+    turnOff: () => setSyncOn.mutateAsync(false),
+  };
+}
