@@ -1,9 +1,10 @@
 """Stores a batch of records, last write wins."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Boolean, Row, literal_column, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -19,6 +20,10 @@ from app.sync.models import Record, SyncKey
 from app.sync.schemas import EncryptedRecord
 
 CURSOR_STEP = timedelta(microseconds=1)
+
+# In an upsert's RETURNING clause, the system column `xmax` is 0 only for an inserted row. A prior
+# SELECT of the ids would scan the whole account until the statistics catch up with a first sync.
+IS_NEW_ROW = literal_column("xmax = 0", Boolean).label("is_new")
 
 
 async def store_records(
@@ -41,24 +46,19 @@ async def store_records(
         if key is None:
             raise KeyMismatchError
 
-        stored_times = await get_update_times(connection, account_id, records)
-        new_ids = [record.id for record in records if record.id not in stored_times]
-        check_quota(key.record_count, new_ids)
-        changed_records = [
-            record
-            for record in records
-            if record.id not in stored_times or record.updated_at > stored_times[record.id]
-        ]
-        if not changed_records:
-            return
-
         start_time = max(now, key.last_changed_at or now)
-        change_times = [start_time + CURSOR_STEP * (i + 1) for i in range(len(changed_records))]
-        await upsert_records(connection, account_id, changed_records, change_times)
+        stored_rows = await upsert_records(connection, account_id, records, start_time)
+        if not stored_rows:
+            return
+        new_ids = [row.id for row in stored_rows if row.is_new]
+        check_quota(key.record_count, new_ids)
         await connection.execute(
             update(SyncKey)
             .where(SyncKey.account_id == account_id)
-            .values(record_count=key.record_count + len(new_ids), last_changed_at=change_times[-1])
+            .values(
+                record_count=key.record_count + len(new_ids),
+                last_changed_at=max(row.changed_at for row in stored_rows),
+            )
         )
 
 
@@ -87,31 +87,29 @@ def check_quota(record_count: int, new_ids: list[UUID]) -> None:
         )
 
 
-async def get_update_times(
-    connection: AsyncConnection, account_id: UUID, records: list[EncryptedRecord]
-) -> dict[UUID, datetime]:
-    result = await connection.execute(
-        select(Record.id, Record.updated_at).where(
-            Record.account_id == account_id, Record.id.in_([record.id for record in records])
-        )
-    )
-    return {row.id: row.updated_at for row in result}
-
-
 async def upsert_records(
     connection: AsyncConnection,
     account_id: UUID,
     records: list[EncryptedRecord],
-    change_times: list[datetime],
-) -> None:
+    start_time: datetime,
+) -> Sequence[Row[UUID, datetime, bool]]:
+    """Return `id`, `changed_at` and `is_new` of each record that was inserted or replaced."""
+    if not records:
+        return []
     statement = insert(Record)
-    await connection.execute(
+    result = await connection.execute(
         statement.on_conflict_do_update(
             index_elements=[Record.account_id, Record.id],
             set_={column.name: column for column in statement.excluded if not column.primary_key},
-        ),
+            where=statement.excluded.updated_at > Record.updated_at,
+        ).returning(Record.id, Record.changed_at, IS_NEW_ROW),
         [
-            {**record.model_dump(), "account_id": account_id, "changed_at": changed_at}
-            for record, changed_at in zip(records, change_times, strict=True)
+            {
+                **record.model_dump(),
+                "account_id": account_id,
+                "changed_at": start_time + CURSOR_STEP * step,
+            }
+            for step, record in enumerate(records, start=1)
         ],
     )
+    return result.all()
