@@ -47,6 +47,9 @@ class Database:
             hide_parameters=True,
             connect_args={
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                # These detect a database host that disappears without closing its sockets.
+                "keepalives_idle": CONNECT_TIMEOUT_SECONDS,
+                "keepalives_interval": 1,
                 "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
             },
         )

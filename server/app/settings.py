@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, SecretStr, field_validator, model_validator
+from pydantic import Field, NameEmail, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -38,7 +38,7 @@ class SmtpSettings(EnvironmentSettings):
     smtp_host: str
     smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
     smtp_security: Literal["starttls", "tls"] = "starttls"
-    smtp_sender: Annotated[str, Field(pattern="@")]
+    smtp_sender: NameEmail
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
 

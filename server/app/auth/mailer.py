@@ -4,9 +4,12 @@ import logging
 import smtplib
 import ssl
 from datetime import timedelta
+from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
+
+from pydantic import NameEmail
 
 from app.auth.codes import CODE_LIFETIME
 from app.settings import SmtpSettings
@@ -51,13 +54,13 @@ class SmtpMailer:
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
 
 
-def build_code_message(sender: str, recipient: str, code: str) -> EmailMessage:
+def build_code_message(sender: NameEmail, recipient: str, code: str) -> EmailMessage:
     message = EmailMessage()
-    message["From"] = sender
+    message["From"] = Address(sender.name, addr_spec=sender.email)
     message["To"] = recipient
     message["Subject"] = f"{code} is your Marzano sign-in code"
     message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+    message["Message-ID"] = make_msgid(domain=sender.email.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
     message.set_content(
         f"Your Marzano sign-in code is {code}.\n\n"
