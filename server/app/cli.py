@@ -1,7 +1,8 @@
 """The operator's command line for entitlements: `python -m app.cli --help`."""
 
 import asyncio
-from argparse import ArgumentParser, Namespace
+from argparse import ArgumentParser, ArgumentTypeError, Namespace
+from collections.abc import Callable
 
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
@@ -15,6 +16,18 @@ from app.schemas import parse_time
 from app.settings import DatabaseSettings
 
 
+def create_argument_type(parse: Callable[[str], object]) -> Callable[[str], object]:
+    """Wrap `parse` so that argparse prints the message of its ValueError."""
+
+    def parse_argument(value: str) -> object:
+        try:
+            return parse(value)
+        except ValueError as error:
+            raise ArgumentTypeError(error) from None
+
+    return parse_argument
+
+
 def build_parser() -> ArgumentParser:
     parser = ArgumentParser(
         prog="python -m app.cli", description="Manage premium entitlements in DATABASE_URL."
@@ -24,11 +37,11 @@ def build_parser() -> ArgumentParser:
     revoke = commands.add_parser("revoke", help="revoke premium; synced records are kept")
     show = commands.add_parser("show", help="print the entitlement")
     for command in (grant, revoke, show):
-        command.add_argument("email", type=normalize_email)
+        command.add_argument("email", type=create_argument_type(normalize_email))
     grant.add_argument("--product-id", default="premium", help="default: %(default)s")
     grant.add_argument(
         "--expires-at",
-        type=parse_time,
+        type=create_argument_type(parse_time),
         help="ISO 8601 with an offset, such as 2030-01-31T00:00Z; default: never",
     )
     return parser

@@ -2,6 +2,9 @@
 
 import logging
 
+from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
+
 from app.application import create_app
 from app.auth.mailer import SmtpMailer
 from app.context import Context
@@ -11,7 +14,12 @@ from app.settings import ProductionSettings
 logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
 logging.getLogger("app").setLevel(logging.INFO)
 
-settings = ProductionSettings()
+try:
+    settings = ProductionSettings()
+except ValidationError as error:
+    logging.critical("Invalid configuration: %s", error)
+    # On any other exit status, Uvicorn's supervisor would restart the worker indefinitely.
+    raise SystemExit(STARTUP_FAILURE) from None
 
 app = create_app(
     Context(

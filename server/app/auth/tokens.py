@@ -1,4 +1,4 @@
-"""Issue, decoding and revocation of bearer tokens."""
+"""Issues, decodes and revokes bearer tokens."""
 
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
