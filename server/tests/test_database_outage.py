@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import suppress
+from contextlib import ExitStack, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -101,3 +101,15 @@ def test_outage_is_logged_without_request_data(proxy, client, device, caplog):
     assert "Database unavailable" in caplog.text
     assert EMAIL not in caplog.text
     assert device.token not in caplog.text
+
+
+def test_exhausted_pool_gets_503(start_worker, monkeypatch):
+    monkeypatch.setattr("app.database.POOL_TIMEOUT_SECONDS", 0.01)
+    client = start_worker()
+    database = client.context.database
+
+    with ExitStack() as stack:
+        for _ in range(database.engine.pool.size()):
+            stack.enter_context(client.portal.wrap_async_context_manager(database.connect()))
+
+        assert get_error(client.get("/health")) == (503, "database_unavailable")

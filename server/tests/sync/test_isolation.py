@@ -4,13 +4,6 @@ from tests.support import OTHER_EMAIL, build_record, get_error
 
 
 @pytest.fixture
-def private_record(device):
-    record = build_record()
-    device.push([record]).raise_for_status()
-    return record
-
-
-@pytest.fixture
 def other_device(client, device):
     """A device of another account that has stored the same `keyId`."""
     client.grant_premium(OTHER_EMAIL)
@@ -20,31 +13,31 @@ def other_device(client, device):
     return other_device
 
 
-def test_account_pulls_only_its_own_records(private_record, other_device):
+def test_account_pulls_only_its_own_records(stored_record, other_device):
     own_record = build_record()
     other_device.push([own_record])
 
     assert other_device.pull_records() == [own_record]
 
 
-def test_push_of_the_same_id_does_not_change_another_account(device, private_record, other_device):
-    tombstone = private_record | {"updatedAt": "2031-01-01T00:00:00.000Z", "deleted": True}
+def test_push_of_the_same_id_does_not_change_another_account(device, stored_record, other_device):
+    tombstone = stored_record | {"updatedAt": "2031-01-01T00:00:00.000Z", "deleted": True}
 
     other_device.push([tombstone]).raise_for_status()
 
-    assert device.pull_records() == [private_record]
+    assert device.pull_records() == [stored_record]
 
 
-def test_key_id_of_another_account_grants_no_access(client, device, private_record):
+def test_key_id_of_another_account_grants_no_access(client, device, stored_record):
     other_device = client.create_sync_device(OTHER_EMAIL)
     other_device.key = device.key
 
     assert get_error(other_device.pull()) == (409, "key_mismatch")
-    assert get_error(other_device.push([private_record])) == (409, "key_mismatch")
+    assert get_error(other_device.push([stored_record])) == (409, "key_mismatch")
 
 
 @pytest.mark.parametrize("path", ["/sync", "/sync?keyId={keyId}", "/account"])
-def test_deletion_does_not_affect_another_account(device, private_record, other_device, path):
+def test_deletion_does_not_affect_another_account(device, stored_record, other_device, path):
     other_device.request("DELETE", path.format(**device.key)).raise_for_status()
 
-    assert device.pull_records() == [private_record]
+    assert device.pull_records() == [stored_record]

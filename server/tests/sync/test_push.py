@@ -8,13 +8,6 @@ LATER_TIME = "2029-06-01T12:00:00.001Z"
 
 
 @pytest.fixture
-def stored_record(device):
-    record = build_record()
-    device.push([record]).raise_for_status()
-    return record
-
-
-@pytest.fixture
 def set_record_count(engine):
     def update_record_count(record_count):
         with engine.begin() as connection:
