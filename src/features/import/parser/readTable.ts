@@ -1,0 +1,59 @@
+import { scaleProgress, type ProgressListener } from '@/shared/chunks';
+import { hasBackupSignature } from '@/shared/files/backupSignature';
+import { decodeUtf8 } from '@/shared/files/decodeUtf8';
+import { RefusedFileError } from '@/shared/files/RefusedFileError';
+import type { PickedFile } from '@/shared/services/files';
+
+import { MAX_FILE_BYTES } from '../limits';
+import { findHeader, type Header } from './findHeader';
+import { refusals } from './messages';
+import { CsvQuoteError, isBlank, readCsvRows } from './readCsvRows';
+import type { CsvRow } from './types';
+
+interface Table {
+  header: Header;
+  rows: CsvRow[];
+}
+
+/** Recognises the format of `file` and splits it into rows, or throws `RefusedFileError`. */
+export async function readTable(file: PickedFile, onProgress?: ProgressListener): Promise<Table> {
+  const text = await readText(file, scaleProgress(onProgress, 0, 0.5));
+  const header = findHeader(text);
+  const rows = await readRows(text, header, scaleProgress(onProgress, 0.5, 1));
+
+  const lastRow = rows.at(-1);
+  if (!lastRow) throw new RefusedFileError(refusals.noRows(header.format.source));
+  const endsWithNewline = text.endsWith('\n') || text.endsWith('\r');
+  if (!endsWithNewline && lastRow.cells.length < header.columnKeys.length) {
+    throw new RefusedFileError(refusals.truncated(lastRow.rowNumber));
+  }
+  return { header, rows };
+}
+
+async function readText(file: PickedFile, onProgress: ProgressListener): Promise<string> {
+  const backupError = new RefusedFileError(refusals.backup, { isMisdirected: true });
+  if (file.sizeBytes > MAX_FILE_BYTES) {
+    throw /^marzano.*\.json$/i.test(file.name)
+      ? backupError
+      : new RefusedFileError(refusals.tooLarge);
+  }
+  const text = await decodeUtf8(await file.readBytes(), onProgress);
+  if (text === null) throw new RefusedFileError(refusals.notUtf8);
+  if (isBlank(text)) throw new RefusedFileError(refusals.empty);
+  if (hasBackupSignature(text)) throw backupError;
+  return text;
+}
+
+async function readRows(
+  text: string,
+  { dialect, format, rowNumber }: Header,
+  onProgress: ProgressListener,
+): Promise<CsvRow[]> {
+  try {
+    return await readCsvRows(text, dialect, rowNumber, onProgress);
+  } catch (error) {
+    if (!(error instanceof CsvQuoteError && format.unquotedColumn)) throw error;
+    // The exporter quoted nothing, and a note starts with a quotation mark.
+    return readCsvRows(text, { ...dialect, ignoresQuotes: true }, rowNumber, onProgress);
+  }
+}

@@ -1,0 +1,100 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Signpost from 'lucide-react-native/icons/signpost';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { ProgressBar } from '../components/ProgressBar';
+import { StackScreen } from '../components/StackScreen';
+import { Text } from '../components/Text';
+import type { Action } from '../components/types';
+import { useAnnouncement } from '../components/useAnnouncement';
+import { formatPercent } from '../format/number';
+import { spacing } from '../theme';
+import { OutcomeScreen } from './OutcomeScreen';
+import { strings } from './strings';
+import type { FileJobStatus } from './useFileJobs';
+
+interface FileJobScreenProps {
+  title: string;
+  status: FileJobStatus;
+  /** Leads to the screen that takes a misdirected file. */
+  redirect: Action & { title: string };
+  onPickFile(): Promise<void>;
+}
+
+/** A running job, or the reason why it did not finish. */
+export function FileJobScreen({
+  title,
+  status,
+  redirect,
+  onPickFile,
+}: FileJobScreenProps): ReactElement {
+  if (status.kind === 'running') {
+    return (
+      <StackScreen title={title} parentHref="/settings">
+        <JobProgress label={status.text.label} progress={status.progress} />
+      </StackScreen>
+    );
+  }
+  if (status.kind === 'failed') {
+    const { failureTitle, failureMessage } = status.text;
+    return (
+      <OutcomeScreen
+        screenTitle={title}
+        icon={TriangleAlert}
+        tone="error"
+        title={failureTitle}
+        message={failureMessage}
+      >
+        <Button label={strings.retry} onPress={status.retry} />
+        <Button label={strings.cancel} variant="text" onPress={status.dismiss} />
+      </OutcomeScreen>
+    );
+  }
+  const { message, isMisdirected } = status.error;
+  return (
+    <OutcomeScreen
+      screenTitle={title}
+      icon={isMisdirected ? Signpost : FileX}
+      tone={isMisdirected ? 'focus' : 'error'}
+      title={isMisdirected ? redirect.title : status.text.failureTitle}
+      message={message}
+    >
+      {isMisdirected && <Button label={redirect.label} onPress={redirect.onPress} />}
+      <Button
+        label={strings.chooseAnotherFile}
+        variant={isMisdirected ? 'text' : 'primary'}
+        onPress={onPickFile}
+      />
+    </OutcomeScreen>
+  );
+}
+
+function JobProgress({ label, progress }: { label: string; progress: number }): ReactElement {
+  useAnnouncement(label);
+  return (
+    <View style={styles.progress}>
+      <Text aria-hidden variant="display" align="center" tabular>
+        {formatPercent(progress)}
+      </Text>
+      <ProgressBar progress={progress} label={label} />
+      <Text color="textSecondary" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 340,
+    gap: spacing.lg,
+    padding: spacing.xxl,
+  },
+});
