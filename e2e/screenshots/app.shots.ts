@@ -1,0 +1,21 @@
+import { test } from '@playwright/test';
+
+import { openApp, setDevSettings } from '../support/app';
+import { captureScreen } from '../support/screenshots';
+
+test('database failure', async ({ page }) => {
+  await openApp(page, { devSettings: { failDatabaseOpen: true } });
+  await captureScreen(page, 'app-database-failure');
+});
+
+test('write failure', async ({ page }) => {
+  await openApp(page, { path: '/settings' });
+  await setDevSettings(page, { failWrites: true });
+  await page.getByRole('switch', { name: 'Long breaks' }).click();
+  await captureScreen(page, 'app-write-failure');
+});
+
+test('unknown link', async ({ page }) => {
+  await openApp(page, { path: '/unknown' });
+  await captureScreen(page, 'app-unknown-link');
+});

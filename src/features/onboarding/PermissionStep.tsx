@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/shared/components/Button';
+import { useForegroundEffect } from '@/shared/hooks/useForegroundEffect';
+import type { NotificationPermission } from '@/shared/services/notifier';
+import { useServices } from '@/shared/services/services';
+
+import { Figure } from './figures/Figure';
+import { NotificationFigure } from './figures/NotificationFigure';
+import { StepLayout } from './StepLayout';
+import { strings } from './strings';
+
+export function PermissionStep({ onContinue }: { onContinue(): void }): ReactElement {
+  const { notifier } = useServices();
+  const [permission, setPermission] = useState<NotificationPermission>('undetermined');
+  useForegroundEffect(() => void notifier.getPermission().then(setPermission));
+  const text = strings.permission;
+
+  return (
+    <StepLayout
+      {...text[permission]}
+      renderFigure={(size) => (
+        <Figure size={size}>
+          <NotificationFigure permission={permission} />
+        </Figure>
+      )}
+      footer={
+        permission === 'undetermined' ? (
+          <>
+            <Button label={text.notNow} variant="text" size="small" onPress={onContinue} />
+            <Button
+              label={text.allow}
+              onPress={() => notifier.requestPermission().then(setPermission)}
+            />
+          </>
+        ) : (
+          <>
+            {permission === 'denied' && (
+              <Button
+                label={text.openSettings}
+                variant="text"
+                size="small"
+                onPress={() => notifier.openSystemSettings()}
+              />
+            )}
+            <Button label={strings.continue} onPress={onContinue} />
+          </>
+        )
+      }
+    />
+  );
+}
