@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as settingsRepository from '@/features/preferences/settingsRepository';
+import * as tagRepository from '@/features/tags/tagRepository';
+import { showToast } from '@/shared/components/toast';
+import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/services';
+import { advanceTime, settle } from '@test/time';
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a database that failed to open opens on retry with its data intact', async () => {
+  const services = createTestServices();
+  services.databaseFaults.failDatabaseOpen = true;
+  await renderApp({ initialUrl: '/settings', services, settings: { focusMin: 40 } });
+  expect(screen.getByText(/Nothing has been erased/)).toBeOnTheScreen();
+
+  services.databaseFaults.failDatabaseOpen = false;
+  await pressButton('Try again');
+  expect(screen.getByLabelText('Focus')).toHaveDisplayValue('40');
+});
+
+test.each([
+  ['the root layout', settingsRepository, 'readSettings'],
+  ['a screen', tagRepository, 'listTags'],
+])('a failed read in %s shows an error that retry clears', async (_name, repository, method) => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const read = jest.spyOn(repository, method).mockRejectedValue(new Error('disk I/O error'));
+  await renderApp({ initialUrl: '/settings' });
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  read.mockRestore();
+  await pressButton('Try again');
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('an unknown link offers the way to the Timer', async () => {
+  const { getPathname } = await renderApp({ initialUrl: '/unknown' });
+  await pressButton('Go to the timer');
+  expect(getPathname()).toBe('/');
+});
+
+test('Back on a deep-linked screen opens its parent', async () => {
+  const { getPathname } = await renderApp({ initialUrl: '/privacy' });
+  await pressButton('Back');
+  expect(getPathname()).toBe('/settings');
+});
+
+test('a toast offers its action for six seconds', async () => {
+  await renderApp({ initialUrl: '/privacy' });
+  act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } }));
+  await advanceTime(5900);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await advanceTime(100);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
