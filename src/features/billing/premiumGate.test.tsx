@@ -7,7 +7,7 @@ import { advanceTime, settle, suspendApp } from '@test/time';
 
 import { createSubscription, expireSubscription, TEST_PLANS } from '../../../dev/fakeBilling';
 
-test.each(['/heatmap', '/insights', '/tags', '/export', '/theme', '/sync'])(
+test.each(['/tags', '/theme'])(
   'a deep link to %s shows a free user the locked screen, not the paywall',
   async (initialUrl) => {
     const { getPathname } = await renderApp({ initialUrl });

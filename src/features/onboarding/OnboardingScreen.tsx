@@ -11,6 +11,7 @@ import { createStyles, layout, spacing } from '@/shared/theme';
 
 import { CycleFigure } from './figures/CycleFigure';
 import { Figure } from './figures/Figure';
+import { FocusFigure } from './figures/FocusFigure';
 import { StreakFigure } from './figures/StreakFigure';
 import { GoalStep } from './GoalStep';
 import { PermissionStep } from './PermissionStep';
@@ -20,7 +21,7 @@ import { strings } from './strings';
 import { useFinishOnboarding, useOnboardingDone } from './useOnboarding';
 
 const CARDS = [
-  { text: strings.focus, Drawing: CycleFigure },
+  { text: strings.focus, Drawing: FocusFigure },
   { text: strings.rest, Drawing: CycleFigure },
   { text: strings.streak, Drawing: StreakFigure },
 ];

@@ -9,6 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { useAccount } from '@/features/account/useAccount';
 import { RestoreRow } from '@/features/billing/RestoreRow';
 import { usePremium } from '@/features/billing/usePremium';
 import { Columns } from '@/shared/components/Columns';
@@ -44,7 +45,7 @@ export function SettingsScreen(): ReactElement {
 
 function DataSection(): ReactElement {
   const isPremium = usePremium();
-  const account = null as { email: string } | null;
+  const account = useAccount();
   return (
     <Section title={strings.sections.data}>
       {account && (
@@ -55,7 +56,7 @@ function DataSection(): ReactElement {
           onPress={() => router.navigate('/account')}
         />
       )}
-      {!account && isPremium && (
+      {account === null && isPremium && (
         <Row icon={LogIn} title={strings.signIn} onPress={() => router.navigate('/sign-in')} />
       )}
       <Row icon={Archive} title={strings.backup} onPress={() => router.navigate('/backup')} />
