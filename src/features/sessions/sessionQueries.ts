@@ -26,7 +26,7 @@ const TOTAL_COLUMNS = {
 };
 
 interface ListOptions {
-  condition: SQL | undefined;
+  condition?: SQL;
   order: 'oldestFirst' | 'newestFirst';
   limit?: number;
 }

@@ -17,7 +17,7 @@ const HEADER = 'date,start,end,phase,planned_min,actual_min,status,tag,note';
  */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
-type SessionChunks = AsyncIterable<SessionSummary[]> | Iterable<SessionSummary[]>;
+export type SessionChunks = AsyncIterable<SessionSummary[]> | Iterable<SessionSummary[]>;
 
 /** An RFC 4180 file with a byte order mark. No chunk is empty. */
 export async function buildCsv(chunks: SessionChunks, lookup: TagLookup): Promise<string> {

@@ -1,0 +1,85 @@
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getDayRange } from '@/features/sessions/dayRange';
+import { Chip } from '@/shared/components/Chip';
+import { Row } from '@/shared/components/Row';
+import { Section } from '@/shared/components/Section';
+import { SectionLabel } from '@/shared/components/SectionLabel';
+import { useToday } from '@/shared/hooks/useToday';
+import { useServices } from '@/shared/services/services';
+import { spacing } from '@/shared/theme';
+import type { TimeRange } from '@/shared/time';
+
+import { PRESETS, setFirstDay, setLastDay, type Preset } from './exportPeriod';
+import { strings } from './strings';
+
+/** A range is a custom period. */
+export type Period = Preset | TimeRange;
+
+interface PeriodFieldsProps {
+  period: Period;
+  /** The days that `period` stands for. */
+  range: TimeRange;
+  onChange(period: Period): void;
+}
+
+export function PeriodFields({ period, range, onChange }: PeriodFieldsProps): ReactElement {
+  const { DateTimePicker } = useServices();
+  const maximum = Math.max(getDayRange(useToday()).end, range.end) - 1;
+
+  return (
+    <View>
+      <SectionLabel title={strings.period} />
+      <View style={styles.presets}>
+        {PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={strings.presets[preset]}
+            selected={preset === period}
+            onPress={() => onChange(preset)}
+          />
+        ))}
+      </View>
+      <Section>
+        <Row
+          title={strings.from}
+          icon={CalendarArrowUp}
+          trailing={
+            <DateTimePicker
+              mode="date"
+              value={range.start}
+              maximum={maximum}
+              accessibilityLabel={strings.from}
+              onChange={(day) => onChange(setFirstDay(range, day))}
+            />
+          }
+        />
+        <Row
+          title={strings.to}
+          icon={CalendarArrowDown}
+          trailing={
+            <DateTimePicker
+              mode="date"
+              value={getDayRange(range.end - 1).start}
+              maximum={maximum}
+              accessibilityLabel={strings.to}
+              onChange={(day) => onChange(setLastDay(range, day))}
+            />
+          }
+        />
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginBottom: spacing.md,
+  },
+});

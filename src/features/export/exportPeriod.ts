@@ -1,0 +1,56 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { startOfYear } from 'date-fns/startOfYear';
+
+import { getDayRange } from '@/features/sessions/dayRange';
+import type { TimeRange } from '@/shared/time';
+
+import type { HistoryBounds } from './exportRepository';
+
+export const PRESETS = [
+  'thisWeek',
+  'lastWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+  'allTime',
+] as const;
+export type Preset = (typeof PRESETS)[number];
+
+interface PresetContext {
+  today: number;
+  weekStart: 'mon' | 'sun';
+  historyBounds: HistoryBounds | null;
+}
+
+export function getPresetRange(preset: Preset, context: PresetContext): TimeRange {
+  const { today, weekStart, historyBounds } = context;
+  const getWeekStart = (time: number): number =>
+    startOfWeek(time, { weekStartsOn: weekStart === 'mon' ? 1 : 0 }).getTime();
+  const getMonthStart = (time: number): number => startOfMonth(time).getTime();
+
+  switch (preset) {
+    case 'thisWeek':
+      return getDayRange(getWeekStart(today), today);
+    case 'lastWeek':
+      return { start: getWeekStart(getWeekStart(today) - 1), end: getWeekStart(today) };
+    case 'thisMonth':
+      return getDayRange(getMonthStart(today), today);
+    case 'lastMonth':
+      return { start: getMonthStart(getMonthStart(today) - 1), end: getMonthStart(today) };
+    case 'thisYear':
+      return getDayRange(startOfYear(today).getTime(), today);
+    case 'allTime':
+      return getDayRange(historyBounds?.first ?? today, Math.max(historyBounds?.last ?? 0, today));
+  }
+}
+
+/** Moves the last day too when it would precede the first. */
+export function setFirstDay(range: TimeRange, day: number): TimeRange {
+  return getDayRange(day, Math.max(day, range.end - 1));
+}
+
+/** Moves the first day too when it would follow the last. */
+export function setLastDay(range: TimeRange, day: number): TimeRange {
+  return getDayRange(Math.min(day, range.start), day);
+}

@@ -1,0 +1,72 @@
+import { formatCount, formatNumber } from '@/shared/format/number';
+
+export const strings = {
+  title: 'Export',
+  period: 'Period',
+  presets: {
+    thisWeek: 'This week',
+    lastWeek: 'Last week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    allTime: 'All time',
+  },
+  from: 'From',
+  to: 'To',
+  tag: 'Tag',
+  format: 'Format',
+  formats: {
+    csv: { name: 'CSV', description: 'One row per session, for a spreadsheet' },
+    pdf: { name: 'PDF', description: 'A report with a summary, chart and table' },
+  },
+  counting: 'Counting sessions…',
+  countFailed: { message: 'Couldn’t count your sessions.', action: 'Try again' },
+  total: (sessionCount: number, duration: string): string =>
+    `${formatCount(sessionCount, 'session')} · ${duration}`,
+  dailyTotalsHint: (limit: number): string =>
+    `With more than ${formatNumber(limit)} sessions, the report lists daily totals. CSV has every session.`,
+  nothing: {
+    title: 'Nothing to export',
+    message: 'No sessions match. Try other dates or another tag.',
+  },
+  submit: (formatName: string): string => `Export ${formatName}`,
+  progress: 'Preparing your file…',
+  failed: {
+    title: 'Couldn’t export',
+    message: 'Your sessions are safe. Check that the device has free space, then try again.',
+  },
+  done: 'Export finished',
+  untagged: 'Untagged',
+  report: {
+    brand: 'Marzano',
+    title: 'Focus report',
+    generated: (date: string): string => `Generated ${date}`,
+    focusTime: 'Focus time',
+    sessions: 'Sessions',
+    completionRate: 'Completion rate',
+    dailyAverage: 'Daily average',
+    decimalHours: (hours: string): string => `${hours} hours`,
+    activeDays: (dayCount: number): string => formatCount(dayCount, 'active day'),
+    completedCount: (sessionCount: number): string => `${formatNumber(sessionCount)} completed`,
+    sessionAverage: (duration: string): string => `${duration} per session`,
+    chartTitles: { day: 'Focus by day', month: 'Focus by month', year: 'Focus by year' },
+    byTag: 'By tag',
+    dailyTotals: 'Daily totals',
+    dailyTotalsNote: (limit: number): string =>
+      `This period has more than ${formatNumber(limit)} sessions, so the table lists daily totals. Export a CSV or a shorter period for every session.`,
+    columns: {
+      date: 'Date',
+      time: 'Time',
+      tag: 'Tag',
+      note: 'Note',
+      status: 'Status',
+      duration: 'Duration',
+      sessions: 'Sessions',
+      completed: 'Completed',
+      share: 'Share',
+      hours: 'Hours',
+    },
+    total: 'Total',
+    footnote: 'Durations are hours:minutes:seconds and exclude pauses and breaks.',
+  },
+} as const;
