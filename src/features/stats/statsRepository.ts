@@ -1,24 +1,20 @@
-import { addDays } from 'date-fns/addDays';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, count, sql, type SQL } from 'drizzle-orm';
 
 import {
   buildStartCondition,
   IS_ACTIVE,
   IS_FINISHED_FOCUS,
 } from '@/features/sessions/sessionConditions';
-import type { Database } from '@/shared/database/database';
 import { sessions } from '@/shared/database/schema';
 import type { Transaction } from '@/shared/database/transaction';
 import type { TimeRange } from '@/shared/time';
-import { yieldToUi } from '@/shared/yieldToUi';
 
-import { getAllTimeRange, toRanges } from './rules/periods';
-import type { DailyFocus } from './rules/streaks';
+import type { FocusEntry } from './rules/focusEntry';
+import type { FocusGroup } from './rules/periodSummary';
 
-const CHUNK_DAY_COUNT = 500;
+// Except for `listActiveStartTimes`, these read finished focus sessions, by their start time.
 
-/** True for a session that starts in the current row of `json_each(ranges) as bucket`. */
+/** True for a session that starts in the current row of `selectBuckets`. */
 const IS_IN_BUCKET = sql`${sessions.startedAt} >= bucket.value ->> 'start'
   and ${sessions.startedAt} < bucket.value ->> 'end'`;
 
@@ -30,53 +26,75 @@ export async function listActiveStartTimes(tx: Transaction): Promise<number[]> {
   return rows.map((row) => row.startedAt);
 }
 
-/** The seconds of the finished focus sessions that start in each of `ranges`. */
-export async function sumFocusSec(tx: Transaction, ranges: TimeRange[]): Promise<number[]> {
+/** The start of the session at zero-based `position` in `range`, or null if there are fewer. */
+export async function findStartTime(
+  tx: Transaction,
+  range: TimeRange,
+  position = 0,
+): Promise<number | null> {
+  const row = await tx.orm
+    .select({ startedAt: sessions.startedAt })
+    .from(sessions)
+    .where(buildRangeCondition(range))
+    .orderBy(sessions.startedAt)
+    .limit(1)
+    .offset(position)
+    .get();
+  return row?.startedAt ?? null;
+}
+
+export function listEntries(tx: Transaction, range: TimeRange): Promise<FocusEntry[]> {
+  const { startedAt, status, plannedMin, actualSec, tagId, runningIntervals } = sessions;
+  return tx.orm
+    .select({ startedAt, status, plannedMin, actualSec, tagId, runningIntervals })
+    .from(sessions)
+    .where(buildRangeCondition(range));
+}
+
+export function listIntervals(
+  tx: Transaction,
+  range: TimeRange,
+): Promise<Pick<FocusEntry, 'tagId' | 'runningIntervals'>[]> {
+  return tx.orm
+    .select({ tagId: sessions.tagId, runningIntervals: sessions.runningIntervals })
+    .from(sessions)
+    .where(buildRangeCondition(range));
+}
+
+/** The focus seconds of each of `buckets`. */
+export async function sumFocusSec(tx: Transaction, buckets: TimeRange[]): Promise<number[]> {
   const rows = await tx.orm.values<[number]>(sql`
     select (
       select total(${sessions.actualSec}) from ${sessions}
       where ${IS_FINISHED_FOCUS} and ${IS_IN_BUCKET}
     )
-    from ${selectBuckets(ranges)}
+    from ${selectBuckets(buckets)}
     order by bucket.key`);
   return rows.map(([focusSec]) => focusSec);
 }
 
-async function findFirstStart(tx: Transaction, range: TimeRange): Promise<number | null> {
-  const row = await tx.orm
-    .select({ startedAt: sessions.startedAt })
-    .from(sessions)
-    .where(and(IS_FINISHED_FOCUS, buildStartCondition(range)))
-    .orderBy(sessions.startedAt)
-    .limit(1)
-    .get();
-  return row?.startedAt ?? null;
+export function listGroups(tx: Transaction, buckets: TimeRange[]): Promise<FocusGroup[]> {
+  // A cross join fixes the order of the loops: one index range for each bucket.
+  return tx.orm
+    .select({
+      bucketIndex: sql<number>`bucket.key`,
+      tagId: sessions.tagId,
+      focusSec: sql<number>`sum(${sessions.actualSec})`,
+      sessionCount: count(),
+      completedCount: sql<number>`sum(${sessions.status} = 'completed')`,
+      abandonedCount: sql<number>`sum(${sessions.status} = 'abandoned')`,
+    })
+    .from(selectBuckets(buckets))
+    .crossJoin(sessions)
+    .where(and(IS_FINISHED_FOCUS, IS_IN_BUCKET))
+    .groupBy(sql`bucket.key`, sessions.tagId);
 }
 
-/** Reads every day up to `today` in chunks. A chunk begins at a session, so gaps cost nothing. */
-export async function readDailyFocus(
-  database: Database,
-  today: number,
-  signal?: AbortSignal,
-): Promise<DailyFocus> {
-  const dailyFocus: DailyFocus = new Map();
-  const remaining = getAllTimeRange(today);
-  while (remaining.start < remaining.end && !signal?.aborted) {
-    await yieldToUi();
-    remaining.start = await database.read(async (tx) => {
-      const start = await findFirstStart(tx, remaining);
-      if (start === null) return remaining.end;
-      const end = Math.min(addDays(start, CHUNK_DAY_COUNT).getTime(), remaining.end);
-      const days = toRanges(eachDayOfInterval({ start, end }));
-      const totals = await sumFocusSec(tx, days);
-      days.forEach((day, index) => dailyFocus.set(day.start, totals[index] ?? 0));
-      return days.at(-1)?.end ?? remaining.end;
-    });
-  }
-  return dailyFocus;
+function buildRangeCondition(range: TimeRange): SQL | undefined {
+  return and(IS_FINISHED_FOCUS, buildStartCondition(range));
 }
 
 /** Passes local calendar boundaries to SQLite, which does not know the device's time zone rules. */
-function selectBuckets(ranges: TimeRange[]): SQL {
-  return sql`json_each(${JSON.stringify(ranges)}) as bucket`;
+function selectBuckets(buckets: TimeRange[]): SQL {
+  return sql`json_each(${JSON.stringify(buckets)}) as bucket`;
 }

@@ -13,7 +13,7 @@ interface StatsQuery<Data> {
   /** Reads finished sessions. May use several transactions, and may stop once `signal` aborts. */
   read(database: Database, signal: AbortSignal): Promise<Data>;
   runningFocus: RunningFocus | null;
-  /** While false, a change to the sessions only marks the data stale. */
+  /** While false, nothing reloads and the result stays as it was. */
   isVisible: boolean;
 }
 
@@ -42,7 +42,7 @@ export function useStatsQuery<Data>(
 
   // The timer and this query reload separately when a session ends. Counting the last running
   // session for as long as `data` omits it keeps a total from dipping or doubling in between.
-  const lastFocus = useLastRunningFocus(query.runningFocus);
+  const lastFocus = useLastRunningFocus(query.isVisible ? query.runningFocus : null);
   const isOmitted = lastFocus !== null && data?.activeStartTimes.includes(lastFocus.startedAt);
   return {
     data: data?.stored,

@@ -6,7 +6,7 @@ import { useToday } from '@/shared/hooks/useToday';
 
 import { calculateStreaks, type Streaks } from '../rules/streaks';
 import type { RunningFocus } from '../runningFocus';
-import { readDailyFocus } from '../statsRepository';
+import { readDailyFocus } from '../statsReaders';
 import { useStatsQuery } from './useStatsQuery';
 
 /** For a screen. Loads after the first paint, and reloads only while the screen is visible. */

@@ -5,7 +5,7 @@ import { createManualClock, createTestDatabase } from '@test/database';
 import { buildSession, insertSessions } from '@test/factories';
 import { setTimeZone } from '@test/timeZone';
 
-import { readDailyFocus } from '../statsRepository';
+import { readDailyFocus } from '../statsReaders';
 import { calculateStreaks } from './streaks';
 
 const buildMetDays = (...dates) => dates.map((date) => buildSession(`${date}T09:00`, 120));

@@ -1,0 +1,139 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import type { Session } from '@/features/sessions/session';
+import { DAY_MS } from '@/shared/time';
+import { buildSession, buildTag } from '@test/factories';
+
+import { openApp } from '../support/app';
+import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
+
+const NOW = '2026-03-27T16:00Z';
+const PREMIUM_HISTORY = { now: NOW, premium: true, history: 1500 };
+
+/** Good mornings, abandoned afternoons and a quiet current week: all three recommendations. */
+function buildStrugglingHistory(): Session[] {
+  return Array.from({ length: 45 }, (_, index) => index + 3).flatMap((daysAgo) => {
+    const at = (time: string): number => Date.parse(`2026-03-27T${time}Z`) - daysAgo * DAY_MS;
+    const buildAbandoned = (time: string): Session =>
+      buildSession(at(time), 14 + (daysAgo % 6), { status: 'abandoned', plannedMin: 25 });
+    return [
+      daysAgo % 9 === 0 ? buildAbandoned('09:05') : buildSession(at('09:05')),
+      daysAgo % 3 === 0 ? buildSession(at('11:10')) : buildAbandoned('11:10'),
+      ...(daysAgo % 2 === 0 ? [buildAbandoned('14:20')] : []),
+      daysAgo % 4 === 0 ? buildSession(at('16:30')) : buildAbandoned('16:30'),
+    ];
+  });
+}
+
+async function selectTag(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: /^Filter by tag/ }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+async function scrollToEnd(page: Page): Promise<void> {
+  await page.mouse.move(8, 400);
+  await page.mouse.wheel(0, 3000);
+}
+
+test('stats periods', async ({ page }) => {
+  await openApp(page, { ...PREMIUM_HISTORY, path: '/stats' });
+  await expect(page.getByText(/^Most on/)).toBeAttached();
+  await captureSizes(page, 'stats-week');
+  await page.getByRole('button', { name: 'Previous week' }).click();
+  await page.getByRole('button', { name: /^Tuesday, / }).click();
+  await captureScreen(page, 'stats-selected-bar');
+  for (const period of ['Day', 'Month', 'All']) {
+    await page.getByRole('radio', { name: period }).click();
+    await captureScreen(page, `stats-${period.toLowerCase()}`);
+  }
+  await scrollToEnd(page);
+  await captureScreen(page, 'stats-cards');
+});
+
+test('stats filter', async ({ page }) => {
+  await openApp(page, { ...PREMIUM_HISTORY, path: '/stats', tags: [buildTag('Piano')] });
+  await selectTag(page, 'Thesis');
+  await captureScreen(page, 'stats-filtered');
+  await selectTag(page, 'Piano');
+  await captureScreen(page, 'stats-empty-filter');
+  await page.getByRole('button', { name: /^When you focus/ }).click();
+  await captureScreen(page, 'heatmap-empty-filter');
+});
+
+test('stats for a free user', async ({ page }) => {
+  await openApp(page, { now: NOW, history: 300, path: '/stats' });
+  await captureSizes(page, 'stats-locked');
+  await scrollToEnd(page);
+  await captureScreen(page, 'stats-locked-cards');
+  for (const route of ['heatmap', 'insights']) {
+    await page.goto(`/${route}`);
+    await expect(page.getByText('Premium', { exact: true })).toBeVisible();
+    await captureScreen(page, `${route}-locked`);
+  }
+});
+
+test('stats without data', async ({ page }) => {
+  await openApp(page, { now: NOW, premium: true, path: '/stats' });
+  await captureScreen(page, 'stats-no-data');
+  for (const route of ['heatmap', 'insights']) {
+    await page.goto(`/${route}`);
+    await expect(page.getByRole('button', { name: 'Start focusing' })).toBeVisible();
+    await captureScreen(page, `${route}-no-data`);
+  }
+});
+
+test('stats with little data and stray dates', async ({ page }) => {
+  const starts = [
+    '1970-01-02T09:00Z',
+    '2026-03-10T09:00Z',
+    '2026-03-11T14:00Z',
+    '2099-01-01T09:00Z',
+  ];
+  const sessions = starts.map((start) => buildSession(start));
+  await openApp(page, { now: NOW, premium: true, path: '/stats', sessions });
+  await captureScreen(page, 'stats-empty-period');
+  await page.getByRole('radio', { name: 'All' }).click();
+  await captureScreen(page, 'stats-stray-dates');
+  await page.getByRole('button', { name: /^Insights/ }).click();
+  await captureScreen(page, 'insights-too-little-data');
+});
+
+test('stats over many years', async ({ page }) => {
+  await openApp(page, { ...PREMIUM_HISTORY, history: 12_000, path: '/stats' });
+  await page.getByRole('radio', { name: 'All' }).click();
+  await captureScreen(page, 'stats-years');
+});
+
+test('heatmap', async ({ page }) => {
+  await openApp(page, { ...PREMIUM_HISTORY, path: '/heatmap' });
+  const grid = page.getByRole('slider');
+  await expect(grid).toBeVisible();
+  await captureSizes(page, 'heatmap');
+  await grid.hover({ position: { x: 20, y: 20 } });
+  await page.mouse.down();
+  await grid.hover({ position: { x: 160, y: 300 } });
+  await page.mouse.up();
+  await expect(grid).toHaveAttribute('aria-valuetext', /^Thursday/);
+  await captureScreen(page, 'heatmap-selected-cell');
+  await captureThemes(page, 'heatmap');
+});
+
+test('insights', async ({ page }) => {
+  await openApp(page, {
+    now: NOW,
+    premium: true,
+    path: '/insights',
+    sessions: buildStrugglingHistory(),
+  });
+  await captureSizes(page, 'insights');
+  await page.getByRole('button', { name: /^Set focus to/ }).click();
+  await captureScreen(page, 'insights-applied');
+  await scrollToEnd(page);
+  await captureScreen(page, 'insights-charts');
+  await captureThemes(page, 'insights');
+});
+
+test('stats themes', async ({ page }) => {
+  await openApp(page, { ...PREMIUM_HISTORY, path: '/stats' });
+  await captureThemes(page, 'stats');
+});

@@ -1,0 +1,67 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/shared/components/Card';
+import { Columns } from '@/shared/components/Columns';
+import { ErrorState } from '@/shared/components/ErrorState';
+import { LoadingState } from '@/shared/components/LoadingState';
+import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import { TabScreen } from '@/shared/components/TabScreen';
+import { spacing } from '@/shared/theme';
+
+import { NoFocusState } from './components/NoFocusState';
+import { PeriodCard } from './components/PeriodCard';
+import { PremiumCards } from './components/PremiumCards';
+import { StatsFilterChip } from './components/StatsFilterChip';
+import { StatTiles } from './components/StatTiles';
+import { usePeriodSelection } from './hooks/usePeriodSelection';
+import { usePeriodStats } from './hooks/usePeriodStats';
+import { PERIODS } from './rules/periods';
+import type { RunningFocus } from './runningFocus';
+import { strings } from './strings';
+
+const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: strings.period.names[value] }));
+
+export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | null }): ReactElement {
+  const selection = usePeriodSelection();
+  const {
+    data: stats,
+    isError,
+    retry,
+  } = usePeriodStats(selection.period, selection.range, runningFocus);
+
+  function renderContent(): ReactElement {
+    if (isError) return <ErrorState onRetry={retry} />;
+    if (!stats) return <LoadingState />;
+    return (
+      <Columns
+        gap={spacing.md}
+        start={
+          <>
+            <SegmentedControl
+              label={strings.period.label}
+              options={PERIOD_OPTIONS}
+              value={selection.period}
+              onChange={selection.selectPeriod}
+            />
+            {stats.firstStart === null ? (
+              <Card>
+                <NoFocusState compact icon={ChartColumn} {...strings.period.firstRun} />
+              </Card>
+            ) : (
+              <PeriodCard selection={selection} stats={stats} runningFocus={runningFocus} />
+            )}
+            <StatTiles totals={stats.totals} runningFocus={runningFocus} />
+          </>
+        }
+        end={<PremiumCards stats={stats} runningFocus={runningFocus} />}
+      />
+    );
+  }
+
+  return (
+    <TabScreen title={strings.title} action={<StatsFilterChip />} wide>
+      {renderContent()}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/shared/components/Card';
+import { Text } from '@/shared/components/Text';
+import { formatPercent } from '@/shared/format/number';
+import { spacing } from '@/shared/theme';
+
+import { BarChart } from '../charts/BarChart';
+import { formatCompletionRate, formatHourAxisLabel, formatHourRange } from '../labels';
+import type { Insights } from '../rules/insights';
+import { countFinished, findPeakIndex, getCompletionRate, type FocusTotals } from '../rules/totals';
+import { strings } from '../strings';
+import { CardHeader } from './CardHeader';
+import { Headline } from './Headline';
+
+export function HourlyCompletionCard({ hours, recentTotals, bestHour }: Insights): ReactElement {
+  const [chosenHour, setChosenHour] = useState<number | null>(null);
+  const text = strings.insights.hours;
+  const hasSessions = countFinished(recentTotals) > 0;
+  const selectedHour = hasSessions
+    ? (chosenHour ?? bestHour ?? findPeakIndex(hours.map(countFinished)))
+    : null;
+  const bars = hours.map((totals, hour) => {
+    const parts = [formatHourRange(hour), ...describeRate(totals)];
+    return {
+      value: getCompletionRate(totals),
+      axisLabel: formatHourAxisLabel(hour),
+      text: parts.join(' · '),
+      spokenText: parts.join(', '),
+    };
+  });
+  const [rate = strings.noValue, count] = hasSessions ? describeRate(recentTotals) : [];
+  const fullRate = formatPercent(1);
+
+  return (
+    <Card style={styles.card}>
+      <CardHeader title={text.title} detail={text.detail} />
+      <Headline
+        value={{ text: rate, spokenText: `${strings.tiles.completionLabel}: ${rate}` }}
+        caption={count === undefined ? undefined : { text: count, spokenText: count }}
+      />
+      <BarChart
+        bars={bars}
+        tone="break"
+        selectedIndex={selectedHour}
+        onSelect={setChosenHour}
+        guide={
+          hasSessions ? { value: 1, text: fullRate, spokenText: text.scale(fullRate) } : undefined
+        }
+        emptyMessage={text.empty}
+      />
+      {selectedHour !== null && (
+        <Text aria-hidden variant="footnote" weight="semibold" align="center">
+          {bars[selectedHour]?.text}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** "86%" and "6 of 7 completed". */
+function describeRate(totals: FocusTotals): string[] {
+  const { completed, noSessions } = strings.insights.hours;
+  if (countFinished(totals) === 0) return [noSessions];
+  return [formatCompletionRate(totals), completed(totals.completedCount, countFinished(totals))];
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

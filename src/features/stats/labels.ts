@@ -1,0 +1,169 @@
+import { formatDate, formatWeekday, formatWeekdayIndex } from '@/shared/format/date';
+import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
+import { formatNumber, formatPercent } from '@/shared/format/number';
+import { formatHour } from '@/shared/format/time';
+import type { TimeRange } from '@/shared/time';
+
+import type { HeatmapCell } from './rules/heatmap';
+import type { Recommendation } from './rules/insights';
+import {
+  EARLIEST_TIME,
+  getDayRange,
+  isInRange,
+  type BucketUnit,
+  type Period,
+} from './rules/periods';
+import type { Bar } from './rules/periodSummary';
+import {
+  countFinished,
+  findPeakIndex,
+  getCompletionRate,
+  toWholeMinutes,
+  type FocusTotals,
+} from './rules/totals';
+import { strings } from './strings';
+
+const HOUR_LABEL_INTERVAL = 6;
+const DAY_LABEL_INTERVAL = 7;
+const MAX_AXIS_LABEL_COUNT = 6;
+
+/** The same fact for the eye and for a screen reader. */
+export interface Description {
+  text: string;
+  spokenText: string;
+}
+
+export function describeDuration(durationSec: number): Description {
+  const minutes = toWholeMinutes(durationSec);
+  return { text: formatDuration(minutes), spokenText: formatSpokenDuration(minutes) };
+}
+
+/** "Thursday · 2h 55m · 7 sessions". */
+export function describeFocus(
+  name: string,
+  { focusSec, sessionCount }: Pick<Bar, 'focusSec' | 'sessionCount'>,
+): Description {
+  const duration = describeDuration(focusSec);
+  const joinParts = (durationText: string, separator: string): string =>
+    sessionCount === 0
+      ? [name, strings.noFocus].join(separator)
+      : [name, durationText, strings.sessions(sessionCount)].join(separator);
+  return {
+    text: joinParts(duration.text, ' · '),
+    spokenText: joinParts(duration.spokenText, ', '),
+  };
+}
+
+export function formatCompletionRate(totals: FocusTotals): string {
+  const rate = getCompletionRate(totals);
+  return rate === null ? strings.noValue : formatPercent(rate);
+}
+
+export function formatHourRange(hour: number): string {
+  return `${formatHour(hour)} – ${formatHour(hour + 1)}`;
+}
+
+export function formatWeek(week: TimeRange, today: number): string {
+  if (isInRange(today, week)) return strings.period.thisWeek;
+  const lastDay = week.end - 1;
+  const lastDayStyle = isSameYear(lastDay, today) ? 'dayMonth' : 'medium';
+  return `${formatDate(week.start, 'dayMonth')} – ${formatDate(lastDay, lastDayStyle)}`;
+}
+
+export function formatPeriodTitle(period: Period, range: TimeRange, today: number): string {
+  if (period === 'all') return strings.period.allTime;
+  if (period === 'month') return formatDate(range.start, 'monthYear');
+  if (period === 'week') return formatWeek(range, today);
+  if (range.start === today) return strings.period.today;
+  if (range.start === getDayRange(today - 1).start) return strings.period.yesterday;
+  return formatDate(range.start, isSameYear(range.start, today) ? 'weekdayDayMonth' : 'medium');
+}
+
+interface BarPosition {
+  period: Period;
+  unit: BucketUnit;
+  index: number;
+  barCount: number;
+}
+
+export function formatBarName({ start }: Bar, { period, unit, index }: BarPosition): string {
+  if (unit === 'hour') return formatHourRange(index);
+  if (period === 'week') return formatWeekday(start);
+  if (unit === 'day') return `${formatWeekday(start, 'short')}, ${formatDate(start, 'dayMonth')}`;
+  if (start === EARLIEST_TIME) return strings.period.earlier;
+  return formatDate(start, unit === 'month' ? 'monthYear' : 'year');
+}
+
+/** Undefined for the bars between two labels. */
+export function formatAxisLabel({ start }: Bar, position: BarPosition): string | undefined {
+  const { period, unit, index, barCount } = position;
+  if (unit === 'hour') return formatHourAxisLabel(index);
+  if (period === 'week') return formatWeekday(start, 'short');
+  if (unit === 'day') return index % DAY_LABEL_INTERVAL === 0 ? formatNumber(index + 1) : undefined;
+  if ((barCount - 1 - index) % Math.ceil(barCount / MAX_AXIS_LABEL_COUNT) !== 0) return undefined;
+  if (start === EARLIEST_TIME) return strings.period.earlier;
+  return formatDate(start, unit === 'month' ? 'monthShort' : 'year');
+}
+
+export function formatHourAxisLabel(hour: number): string | undefined {
+  return hour % HOUR_LABEL_INTERVAL === 0 ? formatHour(hour) : undefined;
+}
+
+export function formatCellName({ weekday, hour }: HeatmapCell): string {
+  return `${formatWeekdayIndex(weekday)}, ${formatHourRange(hour)}`;
+}
+
+export function describeCellFocus({ focusMin, sessionCount }: HeatmapCell): Description {
+  const { cellDetail, emptyCell } = strings.heatmap;
+  if (sessionCount === 0) return { text: emptyCell, spokenText: emptyCell };
+  return {
+    text: cellDetail(formatDuration(focusMin), sessionCount),
+    spokenText: cellDetail(formatSpokenDuration(focusMin), sessionCount),
+  };
+}
+
+/** "Monday, 12 hours, most around 10 AM", for the cells of one weekday. */
+export function describeHeatmapDay(dayCells: HeatmapCell[]): string {
+  const name = formatWeekdayIndex(dayCells[0]!.weekday);
+  const minutes = dayCells.map((cell) => cell.focusMin);
+  const peakHour = findPeakIndex(minutes);
+  if (peakHour === null) return `${name}, ${strings.noFocus}`;
+  const duration = formatSpokenDuration(minutes.reduce((sum, part) => sum + part));
+  return `${name}, ${strings.heatmap.daySummary(duration, formatHour(peakHour))}`;
+}
+
+export function describeRecommendation(recommendation: Recommendation): {
+  title: string;
+  message: string;
+} {
+  const { bestHour, droppingTrend, shorterSessions } = strings.recommendations;
+  if (recommendation.kind === 'droppingTrend') {
+    const { focusSec, baselineSec, change } = recommendation.comparison;
+    const message = droppingTrend.evidence(
+      describeDuration(focusSec).spokenText,
+      describeDuration(baselineSec).spokenText,
+      formatPercent(Math.abs(change ?? 0)),
+    );
+    return { title: droppingTrend.title, message };
+  }
+  const { totals } = recommendation;
+  const rate = [
+    totals.completedCount,
+    countFinished(totals),
+    formatCompletionRate(totals),
+  ] as const;
+  if (recommendation.kind === 'bestHour') {
+    return {
+      title: bestHour.title(formatHour(recommendation.hour)),
+      message: bestHour.evidence(...rate),
+    };
+  }
+  return {
+    title: shorterSessions.title(recommendation.suggestedMin),
+    message: shorterSessions.evidence(...rate, formatSpokenDuration(recommendation.typicalStopMin)),
+  };
+}
+
+function isSameYear(first: number, second: number): boolean {
+  return new Date(first).getFullYear() === new Date(second).getFullYear();
+}

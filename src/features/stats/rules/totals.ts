@@ -1,0 +1,56 @@
+import { MINUTE_SEC, type TimeRange } from '@/shared/time';
+
+import type { FocusEntry } from './focusEntry';
+import { isInRange } from './periods';
+
+export interface FocusTotals {
+  focusSec: number;
+  /** Includes the running session, which is neither completed nor abandoned. */
+  sessionCount: number;
+  completedCount: number;
+  abandonedCount: number;
+}
+
+export function toTotals({ actualSec, status }: FocusEntry): FocusTotals {
+  return {
+    focusSec: actualSec,
+    sessionCount: 1,
+    completedCount: Number(status === 'completed'),
+    abandonedCount: Number(status === 'abandoned'),
+  };
+}
+
+export function sumTotals(parts: FocusTotals[]): FocusTotals {
+  const sum = { focusSec: 0, sessionCount: 0, completedCount: 0, abandonedCount: 0 };
+  for (const part of parts) {
+    sum.focusSec += part.focusSec;
+    sum.sessionCount += part.sessionCount;
+    sum.completedCount += part.completedCount;
+    sum.abandonedCount += part.abandonedCount;
+  }
+  return sum;
+}
+
+/** The totals of the entries that start in `range`. */
+export function sumEntries(entries: FocusEntry[], range: TimeRange): FocusTotals {
+  return sumTotals(entries.filter((entry) => isInRange(entry.startedAt, range)).map(toTotals));
+}
+
+export function countFinished(totals: FocusTotals): number {
+  return totals.completedCount + totals.abandonedCount;
+}
+
+/** From 0 to 1, or null without a finished session. */
+export function getCompletionRate(totals: FocusTotals): number | null {
+  return countFinished(totals) === 0 ? null : totals.completedCount / countFinished(totals);
+}
+
+export function toWholeMinutes(durationSec: number): number {
+  return Math.floor(durationSec / MINUTE_SEC);
+}
+
+/** The index of the first largest of `values`, or null when none is positive. */
+export function findPeakIndex(values: number[]): number | null {
+  const peak = Math.max(...values);
+  return peak > 0 ? values.indexOf(peak) : null;
+}

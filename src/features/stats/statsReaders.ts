@@ -1,0 +1,115 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { Database } from '@/shared/database/database';
+import type { Transaction } from '@/shared/database/transaction';
+import type { TimeRange } from '@/shared/time';
+import { yieldToUi } from '@/shared/yieldToUi';
+
+import { addToHeatmapData, type HeatmapData } from './rules/heatmap';
+import {
+  EARLIEST_TIME,
+  getAllTimeRange,
+  getChartHorizon,
+  listAllTimeBuckets,
+  listDays,
+  type Period,
+} from './rules/periods';
+import type { PeriodData } from './rules/periodSummary';
+import type { DailyFocus } from './rules/streaks';
+import {
+  findStartTime,
+  listEntries,
+  listGroups,
+  listIntervals,
+  sumFocusSec,
+} from './statsRepository';
+
+const CHUNK_DAY_COUNT = 500;
+const CHUNK_SESSION_COUNT = 500;
+
+/** Leaves out the sessions that start after `today`. */
+export async function readPeriodData(
+  tx: Transaction,
+  period: Period,
+  range: TimeRange,
+  today: number,
+): Promise<PeriodData> {
+  const allTime = getAllTimeRange(today);
+  const firstStart = await findStartTime(tx, allTime);
+  const { unit, buckets } =
+    period === 'all'
+      ? await readAllTimeBuckets(tx, firstStart ?? today, today)
+      : { unit: period === 'day' ? ('hour' as const) : ('day' as const), buckets: listDays(range) };
+  const elapsedBuckets = buckets.map(({ start, end }) => ({
+    start,
+    end: Math.min(end, allTime.end),
+  }));
+  const groups = await listGroups(tx, elapsedBuckets);
+  const dayEntries = period === 'day' ? await listEntries(tx, range) : [];
+  return { period, range, unit, buckets, groups, dayEntries, firstStart };
+}
+
+async function readAllTimeBuckets(
+  tx: Transaction,
+  firstStart: number,
+  today: number,
+): Promise<Pick<PeriodData, 'unit' | 'buckets'>> {
+  const horizon = getChartHorizon(today);
+  if (firstStart >= horizon) return listAllTimeBuckets(firstStart, today);
+  const chartStart = await findStartTime(tx, { ...getAllTimeRange(today), start: horizon });
+  const { unit, buckets } = listAllTimeBuckets(chartStart ?? today, today);
+  return { unit, buckets: [{ start: EARLIEST_TIME, end: buckets[0]!.start }, ...buckets] };
+}
+
+/** Every day up to `today`. A chunk begins at a session, so a gap in the history costs nothing. */
+export async function readDailyFocus(
+  database: Database,
+  today: number,
+  signal?: AbortSignal,
+): Promise<DailyFocus> {
+  const dailyFocus: DailyFocus = new Map();
+  await readInChunks(database, getAllTimeRange(today), signal, async (tx, remaining) => {
+    const start = await findStartTime(tx, remaining);
+    if (start === null) return remaining.end;
+    const end = Math.min(addDays(start, CHUNK_DAY_COUNT).getTime(), remaining.end);
+    const days = listDays({ start, end });
+    const totals = await sumFocusSec(tx, days);
+    days.forEach((day, index) => dailyFocus.set(day.start, totals[index]!));
+    return days.at(-1)!.end;
+  });
+  return dailyFocus;
+}
+
+export async function readHeatmapData(
+  database: Database,
+  range: TimeRange,
+  signal?: AbortSignal,
+): Promise<HeatmapData> {
+  const data: HeatmapData = new Map();
+  await readInChunks(database, range, signal, async (tx, remaining) => {
+    const lastStart = await findStartTime(tx, remaining, CHUNK_SESSION_COUNT - 1);
+    const end = lastStart === null ? remaining.end : lastStart + 1;
+    for (const row of await listIntervals(tx, { ...remaining, end })) {
+      addToHeatmapData(data, row.tagId, row.runningIntervals);
+    }
+    return end;
+  });
+  return data;
+}
+
+/**
+ * Gives each chunk of `range` its own transaction, so touches and writes run between chunks.
+ * `readChunk` returns the time at which its chunk ended. Stops early once `signal` aborts.
+ */
+async function readInChunks(
+  database: Database,
+  range: TimeRange,
+  signal: AbortSignal | undefined,
+  readChunk: (tx: Transaction, remaining: TimeRange) => Promise<number>,
+): Promise<void> {
+  const remaining = { ...range };
+  while (remaining.start < remaining.end && !signal?.aborted) {
+    await yieldToUi();
+    remaining.start = await database.read((tx) => readChunk(tx, remaining));
+  }
+}
