@@ -19,7 +19,6 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   backgroundColor: BACKGROUND_COLOR,
-  // Also the accent of Android's date and time dialogs.
   primaryColor: ACCENT_COLOR,
   userInterfaceStyle: 'automatic',
   ios: {
@@ -51,6 +50,7 @@ const config: ExpoConfig = {
     // First, because the changes of config plugins are applied in reverse order.
     './plugins/withoutRemotePush',
     './plugins/withExactAlarms',
+    './plugins/withAccentColor',
     'expo-router',
     'expo-localization',
     'react-native-quick-crypto',

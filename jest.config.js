@@ -23,12 +23,12 @@ const sharedOptions = {
   ],
 };
 
-function createNativeProject(displayName, preset) {
+function createNativeProject(displayName, preset, otherPlatform) {
   return {
     ...sharedOptions,
     displayName,
     preset: `jest-expo/${displayName}`,
-    testMatch: ['**/*.test.tsx'],
+    testMatch: ['**/*.test.tsx', `!**/*.${otherPlatform}.test.tsx`],
     testEnvironment: '<rootDir>/test/jest/nativeEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
@@ -47,7 +47,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testEnvironment: '<rootDir>/test/jest/environment.js',
     },
-    createNativeProject('ios', iosPreset),
-    createNativeProject('android', androidPreset),
+    createNativeProject('ios', iosPreset, 'android'),
+    createNativeProject('android', androidPreset, 'ios'),
   ],
 };

@@ -5,13 +5,16 @@ import { defineConfig } from '@playwright/test';
 
 import { DEVICES } from './e2e/support/devices';
 
-const { CHROMIUM_PATH, PATH = '', PREVIEW_PORT = '8090', PREVIEW_URL } = process.env;
+const PREVIEW_PORT = process.env.PREVIEW_PORT || '8090';
+/** A running `npm run dev:app`, which spares the export. */
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 function findChromium(): string {
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath = CHROMIUM_PATH || candidates.find(existsSync);
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }

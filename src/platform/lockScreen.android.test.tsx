@@ -1,0 +1,75 @@
+import { openURL } from 'expo-linking';
+import notifyKit, { AndroidImportance, EventType } from 'react-native-notify-kit';
+
+import { PAUSED_CONTENT, RUNNING_CONTENT } from '@test/lockScreenContent';
+
+import { createLockScreen } from './lockScreen';
+
+jest.mock('expo-linking', () => ({ createURL: (path) => `marzano://${path}`, openURL: jest.fn() }));
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+
+async function display(content) {
+  await createLockScreen().setContent(content);
+  return notifyKit.displayNotification.mock.lastCall[0];
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: RUNNING_CONTENT.endsAt - 600_000 });
+});
+
+test('a running phase is an ongoing chronometer that counts down to its end', async () => {
+  expect(await display(RUNNING_CONTENT)).toMatchObject({
+    title: 'Focus',
+    body: 'Break starts at 10:25',
+    android: {
+      ongoing: true,
+      showChronometer: true,
+      chronometerDirection: 'down',
+      timestamp: RUNNING_CONTENT.endsAt,
+    },
+  });
+});
+
+test('the system removes the countdown when the phase ends', async () => {
+  expect((await display(RUNNING_CONTENT)).android.timeoutAfter).toBe(600_000);
+});
+
+test('a phase that ends during the update still gets a timeout', async () => {
+  jest.setSystemTime(RUNNING_CONTENT.endsAt + 5);
+
+  expect((await display(RUNNING_CONTENT)).android.timeoutAfter).toBe(1);
+});
+
+test('pausing replaces the chronometer with the remaining time', async () => {
+  const running = await display(RUNNING_CONTENT);
+  const paused = await display(PAUSED_CONTENT);
+
+  expect(paused).toMatchObject({ id: running.id, body: '10:00 left' });
+  expect(paused.android.showChronometer).toBeUndefined();
+});
+
+test('no content removes the notification', async () => {
+  const { id } = await display(RUNNING_CONTENT);
+
+  await createLockScreen().setContent(null);
+
+  expect(notifyKit.cancelDisplayedNotification).toHaveBeenCalledWith(id);
+});
+
+test('the countdown makes no sound', async () => {
+  const { android } = await display(RUNNING_CONTENT);
+
+  expect(notifyKit.createChannel).toHaveBeenCalledWith(
+    expect.objectContaining({ id: android.channelId, importance: AndroidImportance.LOW }),
+  );
+});
+
+test('a press opens the Timer', async () => {
+  const notification = await display(RUNNING_CONTENT);
+  const [emitEvent] = notifyKit.onBackgroundEvent.mock.lastCall;
+
+  await emitEvent({ type: EventType.PRESS, detail: { notification } });
+
+  expect(openURL).toHaveBeenCalledWith('marzano:///');
+});
