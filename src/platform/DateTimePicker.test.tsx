@@ -4,6 +4,12 @@ import { Platform } from 'react-native';
 
 import { DateTimePicker } from './DateTimePicker';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const VALUE = Date.UTC(2026, 2, 4, 9, 30);
 const MAXIMUM = Date.UTC(2026, 2, 10);
 
@@ -19,9 +25,8 @@ function openPicker(onChange) {
     />,
   );
   if (Platform.OS === 'ios') return screen.UNSAFE_getByType(InlinePicker).props;
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   fireEvent.press(screen.getByRole('button', { name: 'Date, Mar 4, 2026' }));
-  return open.mock.lastCall[0];
+  return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
 test('the native picker opens on the value and stops at the maximum', () => {

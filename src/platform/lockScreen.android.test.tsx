@@ -1,11 +1,9 @@
-import { openURL } from 'expo-linking';
 import notifyKit, { AndroidImportance, EventType } from 'react-native-notify-kit';
 
 import { PAUSED_CONTENT, RUNNING_CONTENT } from '@test/lockScreenContent';
 
 import { createLockScreen } from './lockScreen';
 
-jest.mock('expo-linking', () => ({ createURL: (path) => `marzano://${path}`, openURL: jest.fn() }));
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 
 async function display(content) {
@@ -66,10 +64,11 @@ test('the countdown makes no sound', async () => {
 });
 
 test('a press opens the Timer', async () => {
+  const openURL = jest.spyOn(require('expo-linking'), 'openURL').mockResolvedValue(true);
   const notification = await display(RUNNING_CONTENT);
   const [emitEvent] = notifyKit.onBackgroundEvent.mock.lastCall;
 
   await emitEvent({ type: EventType.PRESS, detail: { notification } });
 
-  expect(openURL).toHaveBeenCalledWith('marzano:///');
+  expect(openURL).toHaveBeenCalledWith('yourscheme:///');
 });

@@ -2,7 +2,7 @@ import * as swiftUi from '@expo/ui/swift-ui';
 import * as swiftUiModifiers from '@expo/ui/swift-ui/modifiers';
 import { render, screen } from '@testing-library/react-native';
 import { createLiveActivity } from 'expo-widgets';
-import { jsx } from 'react/jsx-runtime';
+import { jsx, jsxs } from 'react/jsx-runtime';
 
 import { PAUSED_CONTENT, RUNNING_CONTENT } from '@test/lockScreenContent';
 
@@ -31,8 +31,7 @@ beforeEach(() => {
 async function renderRegion(content, region, environment = {}) {
   await createLockScreen().setContent(content);
   const [{ layoutSource, props }] = activities;
-  const createElement = (type, props) => jsx(type, props, undefined);
-  const scope = { ...swiftUi, ...swiftUiModifiers, _jsx: createElement, _jsxs: createElement };
+  const scope = { ...swiftUi, ...swiftUiModifiers, _jsx: jsx, _jsxs: jsxs };
   const layout = new Function(...Object.keys(scope), `return ${layoutSource}`)(
     ...Object.values(scope),
   );

@@ -66,6 +66,14 @@ export const strings = {
     openSettings: 'Open settings',
     request: 'Turn on',
   },
+  lockScreen: {
+    paused: (phaseName: string): string => `${phaseName} paused`,
+    complete: (phaseName: string): string => `${phaseName} complete`,
+    nextPhaseAt: (phaseName: string, time: string): string => `${phaseName} starts at ${time}`,
+    nextPhaseSpan: (phaseName: string, startTime: string, endTime: string): string =>
+      `${phaseName} from ${startTime} to ${endTime}`,
+    readyAfter: { focus: 'Your break is ready', break: 'Your next focus is ready' },
+  },
   otherDevice: 'Started on another device',
   today: { title: 'Today’s sessions', empty: 'Sessions you finish today will appear here.' },
   miniTimer: { hint: 'Opens the Timer' },

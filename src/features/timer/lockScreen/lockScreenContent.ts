@@ -8,10 +8,10 @@ import { MINUTE_MS } from '@/shared/time';
 import { getPlannedSec, type PausedSession } from '../machine/countdown';
 import { getPhaseKind } from '../machine/phaseSequence';
 import { projectPhases, type ProjectedPhase, type TimerState } from '../machine/timerState';
-import { strings } from './strings';
+import { strings } from '../strings';
 
 function getPhaseName(session: Session, settings: Settings): string {
-  return strings.phaseNames[getPhaseKind(session, settings)];
+  return strings.phases[getPhaseKind(session, settings)];
 }
 
 function getPausedContent(session: PausedSession, settings: Settings): LockScreenContent {
@@ -19,8 +19,8 @@ function getPausedContent(session: PausedSession, settings: Settings): LockScree
   return {
     status: 'paused',
     phase: session.phase,
-    title: strings.paused(getPhaseName(session, settings)),
-    detail: strings.remaining(remainingLabel),
+    title: strings.lockScreen.paused(getPhaseName(session, settings)),
+    detail: strings.dial.remaining(remainingLabel),
     remainingLabel,
     remainingRatio: session.remainingSecWhenPaused / getPlannedSec(session),
   };
@@ -38,20 +38,20 @@ function getRunningContent(
     phase: session.phase,
     title,
     detail: next
-      ? strings.nextPhaseAt(getPhaseName(next.session, settings), endTime)
-      : strings.endsAt(endTime),
+      ? strings.lockScreen.nextPhaseAt(getPhaseName(next.session, settings), endTime)
+      : strings.dial.endsAt(endTime),
     startsAt: endsAt - session.plannedMin * MINUTE_MS,
     endsAt,
     finished: {
-      title: strings.complete(title),
+      title: strings.lockScreen.complete(title),
       // Times rather than a second countdown: nothing would replace that one when it ends.
       detail: next
-        ? strings.nextPhaseSpan(
+        ? strings.lockScreen.nextPhaseSpan(
             getPhaseName(next.session, settings),
             endTime,
             formatTime(next.endsAt),
           )
-        : strings.readyAfter[session.phase],
+        : strings.lockScreen.readyAfter[session.phase],
     },
   };
 }
