@@ -29,7 +29,7 @@ export function BenefitList({ isUnlocked = false }: { isUnlocked?: boolean }): R
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, subtitle }) => (
         <View key={title} accessible style={styles.benefit}>
-          <IconTile icon={icon} />
+          <IconTile icon={icon} size={38} />
           <View style={styles.labels}>
             <Text weight="semibold">{title}</Text>
             <Text variant="footnote" color="textSecondary">

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { StackScreen } from '@/shared/components/StackScreen';
-import { Text } from '@/shared/components/Text';
 import { useWindowLayout } from '@/shared/components/useWindowLayout';
 import { layout, spacing } from '@/shared/theme';
 
 import { BenefitList } from './BenefitList';
 import { OutcomeBanner } from './OutcomeBanner';
+import { PaywallHero } from './PaywallHero';
 import { PlanPicker } from './PlanPicker';
 import { strings } from './strings';
 import { SubscribedScreen } from './SubscribedScreen';
@@ -39,12 +39,7 @@ function OfferScreen(): ReactElement {
         style={[styles.content, isTwoColumn && styles.twoColumns, isShort && styles.shortContent]}
       >
         <View style={[styles.pitch, isTwoColumn && styles.column]}>
-          <View>
-            <Text role="heading" variant="largeTitle">
-              {strings.title}
-            </Text>
-            <Text color="textSecondary">{strings.subtitle}</Text>
-          </View>
+          <PaywallHero />
           <BenefitList />
         </View>
         <View style={isTwoColumn && styles.column}>
@@ -89,13 +84,12 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: layout.sheetWidth,
     alignSelf: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxl,
+    gap: spacing.xl,
   },
   twoColumns: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   shortContent: { alignItems: 'flex-start' },
   column: { flex: 1 },
-  pitch: { gap: spacing.xl },
+  pitch: { gap: spacing.lg },
   offer: { gap: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

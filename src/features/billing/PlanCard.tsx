@@ -1,14 +1,13 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
+import { RadioMark } from '@/shared/components/RadioMark';
 import { Text } from '@/shared/components/Text';
 import { formatPercent } from '@/shared/format/number';
 import type { Plan } from '@/shared/services/billingService';
-import { createStyles, iconSize, spacing, useTheme } from '@/shared/theme';
+import { createStyles, spacing } from '@/shared/theme';
 
 import { strings } from './strings';
 
@@ -24,12 +23,10 @@ const MIN_WIDTH = 130;
 
 export function PlanCard({ plan, saving, isSelected, onSelect }: PlanCardProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const name = strings.planNames[plan.period];
   const period = strings.perPeriod[plan.period];
   const savingLabel = saving > 0 ? strings.saving(formatPercent(saving)) : undefined;
-  const Indicator = isSelected ? CircleCheck : Circle;
 
   return (
     <Card
@@ -41,10 +38,7 @@ export function PlanCard({ plan, saving, isSelected, onSelect }: PlanCardProps):
     >
       <View style={styles.line}>
         <Text weight="semibold">{name}</Text>
-        <Indicator
-          size={iconSize.md}
-          color={isSelected ? colors.focusAccent : colors.textSecondary}
-        />
+        <RadioMark isSelected={isSelected} />
       </View>
       <Text variant="title">{plan.priceLabel}</Text>
       <View style={styles.line}>

@@ -34,7 +34,7 @@ export const strings = {
   outcomes: {
     cancelled: 'Purchase cancelled. You haven’t been charged.',
     pending: 'Your purchase is waiting for approval. Premium unlocks as soon as it goes through.',
-    failed: 'The purchase didn’t go through. Please try again.',
+    failed: 'The purchase didn’t go through. Try again.',
     restored: 'Premium restored.',
     nothingToRestore: 'We found no active subscription to restore.',
     restoreFailed: 'Couldn’t check your purchases. Check your connection and try again.',

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -54,33 +54,38 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View collapsable={false} style={[styles.screen, safeAreaPadding]}>
-        <View style={styles.header}>
-          <View style={styles.headerStart}>
-            {stepIndex > 0 && (
-              <IconButton icon={ChevronLeft} label={strings.back} onPress={showPreviousStep} />
-            )}
+      <View collapsable={false} style={styles.screen}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, safeAreaPadding]}
+        >
+          <View style={styles.header}>
+            <View style={styles.headerStart}>
+              {stepIndex > 0 && (
+                <IconButton icon={ChevronLeft} label={strings.back} onPress={showPreviousStep} />
+              )}
+            </View>
+            <StepDots index={stepIndex} count={GOAL_INDEX + 1} />
+            <View style={styles.headerEnd}>
+              <Button label={strings.skip} variant="text" size="small" onPress={finishOnboarding} />
+            </View>
           </View>
-          <StepDots index={stepIndex} count={GOAL_INDEX + 1} />
-          <View style={styles.headerEnd}>
-            <Button label={strings.skip} variant="text" size="small" onPress={finishOnboarding} />
-          </View>
-        </View>
-        {card && (
-          <StepLayout
-            key={stepIndex}
-            title={card.text.title}
-            message={card.text.message}
-            renderFigure={(size) => (
-              <Figure size={size}>
-                <card.Drawing />
-              </Figure>
-            )}
-            footer={<Button label={strings.continue} onPress={showNextStep} />}
-          />
-        )}
-        {stepIndex === PERMISSION_INDEX && <PermissionStep onContinue={showNextStep} />}
-        {stepIndex === GOAL_INDEX && <GoalStep onFinish={finishOnboarding} />}
+          {card && (
+            <StepLayout
+              key={stepIndex}
+              title={card.text.title}
+              message={card.text.message}
+              renderFigure={(size) => (
+                <Figure size={size}>
+                  <card.Drawing />
+                </Figure>
+              )}
+              footer={<Button label={strings.continue} onPress={showNextStep} />}
+            />
+          )}
+          {stepIndex === PERMISSION_INDEX && <PermissionStep onContinue={showNextStep} />}
+          {stepIndex === GOAL_INDEX && <GoalStep onFinish={finishOnboarding} />}
+        </ScrollView>
       </View>
     </GestureDetector>
   );
@@ -88,6 +93,7 @@ export function OnboardingScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
   header: {
     minHeight: layout.minTarget,
     flexDirection: 'row',

@@ -1,10 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/shared/components/Text';
 import { useAnnouncement } from '@/shared/components/useAnnouncement';
 import { useWindowLayout } from '@/shared/components/useWindowLayout';
+import { clamp } from '@/shared/limits';
 import { durationMs, spacing } from '@/shared/theme';
 
 interface StepLayoutProps {
@@ -16,9 +18,14 @@ interface StepLayoutProps {
 }
 
 const COLUMN_WIDTH = 440;
-const MAX_FIGURE_SIZE = 340;
+const FIGURE_SIZE_LIMIT = { min: 160, max: 380 };
+/** Room for two buttons, so the heading is at the same height on every step. */
+const FOOTER_HEIGHT = 110;
+const COMPACT_MAX_HEIGHT = 700;
+/** The height that everything except the figure needs. */
+const RESERVED_HEIGHT = { twoColumn: 76, compact: 330, regular: 400 };
 
-/** A figure above a heading, or beside it in landscape, with the step's buttons pinned below. */
+/** A figure above the heading and buttons, or beside them in landscape. */
 export function StepLayout({
   title,
   message,
@@ -26,68 +33,47 @@ export function StepLayout({
   footer,
 }: StepLayoutProps): ReactElement {
   const { isTwoColumn } = useWindowLayout();
-  const [area, setArea] = useState({ width: 0, height: 0 });
-  const isCompact = area.height > 0 && area.height < 440;
-  const freeHeight = isTwoColumn ? area.height : area.height - (isCompact ? 170 : 230);
-  const freeWidth = isTwoColumn ? area.width / 2 : area.width;
-  const figureSize = Math.max(160, Math.min(MAX_FIGURE_SIZE, freeWidth - spacing.xxxl, freeHeight));
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isCompact = height < COMPACT_MAX_HEIGHT;
+  const oneColumnMode = isCompact ? 'compact' : 'regular';
+  const reservedHeight = RESERVED_HEIGHT[isTwoColumn ? 'twoColumn' : oneColumnMode];
+  const freeHeight = height - insets.top - insets.bottom - reservedHeight;
+  const freeWidth = (isTwoColumn ? width / 2 : width) - spacing.huge;
+  const figureSize = clamp(Math.min(freeWidth, freeHeight), FIGURE_SIZE_LIMIT);
   useAnnouncement(title);
 
-  const figure = (
-    <View style={[styles.figure, { minHeight: figureSize }]}>{renderFigure(figureSize)}</View>
-  );
-  const heading = (
-    <View style={styles.heading}>
-      <Text role="heading" variant={isCompact ? 'title' : 'display'}>
-        {isCompact ? title.replace('\n', ' ') : title}
-      </Text>
-      <Text variant={isCompact ? 'body' : 'lead'} color="textSecondary">
-        {message}
-      </Text>
-    </View>
-  );
-  const buttons = <View style={styles.footer}>{footer}</View>;
-
   return (
-    <Animated.View entering={FadeIn.duration(durationMs.normal)} style={styles.step}>
-      <ScrollView
-        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
-        contentContainerStyle={[styles.content, isTwoColumn && styles.twoColumns]}
-      >
-        <View style={styles.column}>
-          {figure}
-          {!isTwoColumn && heading}
-        </View>
-        {isTwoColumn && (
-          <View style={styles.column}>
-            {heading}
-            {buttons}
-          </View>
-        )}
-      </ScrollView>
-      {!isTwoColumn && <View style={styles.pinned}>{buttons}</View>}
+    <Animated.View
+      entering={FadeIn.duration(durationMs.normal)}
+      style={[styles.step, isTwoColumn && styles.twoColumns]}
+    >
+      <View style={[styles.column, styles.figure, { minHeight: figureSize }]}>
+        {renderFigure(figureSize)}
+      </View>
+      <View style={styles.column}>
+        <Text role="heading" variant={isCompact ? 'title' : 'display'}>
+          {isCompact ? title.replace('\n', ' ') : title}
+        </Text>
+        <Text variant={isCompact ? 'body' : 'lead'} color="textSecondary">
+          {message}
+        </Text>
+        <View style={styles.footer}>{footer}</View>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  step: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', rowGap: spacing.md },
   twoColumns: { flexDirection: 'row' },
   column: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     flexShrink: 1,
-    gap: spacing.lg,
+    gap: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
-  figure: { alignItems: 'center', justifyContent: 'center' },
-  heading: { gap: spacing.sm, paddingTop: spacing.sm },
-  pinned: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.xl,
-  },
-  footer: { gap: spacing.xs, paddingTop: spacing.sm },
+  figure: { flexGrow: 1, maxHeight: 520, alignItems: 'center', justifyContent: 'center' },
+  footer: { minHeight: FOOTER_HEIGHT, justifyContent: 'flex-end', gap: spacing.xs },
 });

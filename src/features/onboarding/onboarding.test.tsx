@@ -55,7 +55,13 @@ test('a denied permission offers the system settings', async () => {
 
 test('the last step saves the chosen goal and opens the Timer', async () => {
   const { database, getPathname } = await renderFirstLaunch();
-  await pressButtons(...CARD_BUTTONS, 'Not now', '3 hours', 'Increase daily goal', 'Start focusing');
+  await pressButtons(
+    ...CARD_BUTTONS,
+    'Not now',
+    '3 hours',
+    'Increase daily goal',
+    'Start focusing',
+  );
   expect(await database.read(readSettings)).toMatchObject({ dailyGoalMin: 185 });
   expect(getPathname()).toBe('/');
 });

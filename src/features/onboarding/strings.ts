@@ -15,16 +15,14 @@ export const strings = {
   },
   streak: {
     title: 'Watch it\nadd up',
-    message:
-      'Meet your daily goal to build a streak. No ads, no account needed, and your history stays with you.',
+    message: 'Meet your daily goal to build a streak. Your history stays on your device.',
     streakLabel: (dayCount: number): string => formatCount(dayCount, 'day'),
     weekLabel: 'This week',
   },
   permission: {
     undetermined: {
       title: 'Know when\ntime’s up',
-      message:
-        'Allow notifications and Marzano will tell you when a session or break ends. Nothing else, ever.',
+      message: 'Get an alert when a session or break ends. We never send anything else.',
     },
     granted: {
       title: 'Notifications\nare on',

@@ -91,5 +91,5 @@ export function DeleteDataScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  heading: { alignItems: 'center', gap: spacing.md, padding: spacing.sm },
 });

@@ -1,14 +1,13 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSettings, useUpdateSettings } from '@/features/preferences/useSettings';
 import { Card } from '@/shared/components/Card';
+import { RadioMark } from '@/shared/components/RadioMark';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
 import { playHaptic } from '@/shared/haptics';
-import { createStyles, iconSize, layout, radius, spacing, useTheme } from '@/shared/theme';
+import { createStyles, layout, radius, spacing } from '@/shared/theme';
 import { THEME_NAMES } from '@/shared/theme/themeName';
 import { THEMES } from '@/shared/theme/themes';
 
@@ -17,7 +16,6 @@ import { ThemePreview } from './ThemePreview';
 
 export function ThemeScreen(): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { theme: selectedName } = useSettings();
   const updateSettings = useUpdateSettings();
   const { width, height } = useWindowDimensions();
@@ -29,7 +27,6 @@ export function ThemeScreen(): ReactElement {
       <View role="radiogroup" aria-label={strings.theme.title} style={styles.grid}>
         {THEME_NAMES.map((name) => {
           const isSelected = name === selectedName;
-          const Indicator = isSelected ? CircleCheck : Circle;
           return (
             <View key={name} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
               <Card
@@ -54,10 +51,7 @@ export function ThemeScreen(): ReactElement {
                   >
                     {strings.theme.names[name]}
                   </Text>
-                  <Indicator
-                    size={iconSize.md}
-                    color={isSelected ? colors.focusAccent : colors.textSecondary}
-                  />
+                  <RadioMark isSelected={isSelected} />
                 </View>
               </Card>
             </View>

@@ -100,11 +100,14 @@ test('the week start is chosen from a sheet', async () => {
   expect(await database.read(readSettings)).toMatchObject({ weekStart: 'sun' });
 });
 
-test.each(['Theme', 'Tags', 'Export', 'Sync'])('the locked %s row opens the paywall', async (title) => {
-  const { getPathname } = await renderSettings();
-  await pressControl('button', `${title}, Premium`);
-  expect(getPathname()).toBe('/paywall');
-});
+test.each(['Theme', 'Tags', 'Export', 'Sync'])(
+  'the locked %s row opens the paywall',
+  async (title) => {
+    const { getPathname } = await renderSettings();
+    await pressControl('button', `${title}, Premium`);
+    expect(getPathname()).toBe('/paywall');
+  },
+);
 
 test('a premium user’s theme choice shows in Settings on return', async () => {
   await renderSettings({ premium: true });

@@ -58,8 +58,7 @@ export const strings = {
   deleteData: {
     title: 'Delete all data',
     heading: 'This can’t be undone',
-    message:
-      'Every session, note, tag and setting on this device will be erased, and a running timer will stop.',
+    message: 'Every session, note, tag and setting on this device will be erased.',
     backUp: { title: 'Back up first', subtitle: 'Save a file you can restore later' },
     deleteAccount: 'Also delete my account',
     accountKept: 'You’ll be signed out. Your account and its cloud copy stay.',

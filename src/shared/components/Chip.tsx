@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
   target: { minHeight: layout.minTarget, justifyContent: 'center', flexShrink: 1 },
   capsule: {
     minHeight: 38,
+    minWidth: layout.minTarget,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

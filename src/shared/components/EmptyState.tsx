@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Action, IconComponent } from './types';
+import { useWindowLayout } from './useWindowLayout';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -31,9 +32,10 @@ export function EmptyState({
   compact,
   children,
 }: EmptyStateProps): ReactElement {
+  const isDense = useWindowLayout().isShort || compact;
   return (
-    <View style={[styles.container, compact && styles.compactContainer]}>
-      <IconTile icon={icon} tone={tone} size={compact ? 52 : iconSize.xl * 2} />
+    <View style={[styles.container, isDense && styles.denseContainer]}>
+      <IconTile icon={icon} tone={tone} size={isDense ? 52 : iconSize.xl * 2} />
       {badge}
       <View style={styles.labels}>
         <Text role="heading" variant={compact ? 'headline' : 'title'} align="center">
@@ -65,6 +67,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xxl,
   },
-  compactContainer: { gap: spacing.md, padding: spacing.lg },
+  denseContainer: { gap: spacing.md, padding: spacing.lg },
   labels: { maxWidth: 340, gap: spacing.sm },
 });

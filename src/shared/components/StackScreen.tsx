@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { strings } from './strings';
 import { Text } from './Text';
+import { useScrollEdge } from './useScrollEdge';
 import { useWindowLayout } from './useWindowLayout';
 
 interface StackScreenProps {
@@ -21,7 +22,7 @@ interface StackScreenProps {
   /** Replaces the navigation of the leading button. */
   onBack?(): void;
   action?: ReactNode;
-  /** Pinned above the keyboard and the home indicator. */
+  /** Pinned above the keyboard and the home indicator; on a short window it scrolls. */
   footer?: ReactNode;
   /** Allows the two-column width. */
   wide?: boolean;
@@ -44,10 +45,16 @@ export function StackScreen({
 }: StackScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { sidePadding: paddingHorizontal } = useWindowLayout(wide);
+  const { sidePadding: paddingHorizontal, isShort } = useWindowLayout(wide);
+  const { headerStyle, onScroll } = useScrollEdge();
+  const isFooterPinned = !!footer && !(isShort && scrollable);
   const paddingTop = Math.max(insets.top, spacing.sm) + spacing.xs;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
-  const contentStyle = { gap, paddingHorizontal, paddingBottom: footer ? spacing.lg : bottomInset };
+  const contentStyle = {
+    gap,
+    paddingHorizontal,
+    paddingBottom: isFooterPinned ? spacing.lg : bottomInset,
+  };
 
   return (
     <KeyboardAvoidingView
@@ -56,7 +63,7 @@ export function StackScreen({
       keyboardVerticalOffset={spacing.md - bottomInset}
       style={styles.screen}
     >
-      <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
+      <View style={[styles.header, headerStyle, { paddingTop, paddingHorizontal }]}>
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={strings[leading]}
@@ -73,15 +80,18 @@ export function StackScreen({
       </View>
       {scrollable ? (
         <ScrollView
+          onScroll={onScroll}
+          scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, contentStyle]}
         >
           {children}
+          {!isFooterPinned && footer && <View style={styles.footer}>{footer}</View>}
         </ScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer && (
+      {isFooterPinned && (
         <View style={[styles.footer, { paddingHorizontal, paddingBottom: bottomInset }]}>
           {footer}
         </View>

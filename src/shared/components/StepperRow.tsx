@@ -72,7 +72,8 @@ export function StepperRow({
       subtitle={hint ?? subtitle}
       subtitleColor={hint ? 'focusAccent' : 'textSecondary'}
       trailing={
-        <View style={styles.capsule}>
+        <View style={styles.stepper}>
+          <View style={styles.capsule} />
           {renderButton(-1)}
           <View style={styles.value}>
             {unit && (
@@ -111,8 +112,13 @@ export function StepperRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  stepper: { flexDirection: 'row' },
   capsule: {
-    flexDirection: 'row',
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 0,
+    right: 0,
     borderRadius: radius.capsule,
     backgroundColor: colors.inputBackground,
   },

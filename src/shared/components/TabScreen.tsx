@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { createStyles, layout, spacing } from '@/shared/theme';
 
 import { Text } from './Text';
+import { useScrollEdge } from './useScrollEdge';
 import { useTabScreenInsets } from './useTabScreenInsets';
 
 interface TabScreenProps {
@@ -27,10 +28,11 @@ export function TabScreen({
 }: TabScreenProps): ReactElement {
   const styles = useStyles();
   const { paddingTop, paddingBottom, paddingHorizontal } = useTabScreenInsets({ wide });
+  const { headerStyle, onScroll } = useScrollEdge();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
+      <View style={[styles.header, headerStyle, { paddingTop, paddingHorizontal }]}>
         <Text role="heading" variant="largeTitle">
           {title}
         </Text>
@@ -38,6 +40,8 @@ export function TabScreen({
       </View>
       {scrollable ? (
         <ScrollView
+          onScroll={onScroll}
+          scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { gap, paddingBottom, paddingHorizontal }]}
         >
@@ -68,5 +72,5 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  content: { flexGrow: 1, paddingTop: spacing.xs },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
 }));

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import {
+  applyOpacity,
   createStyles,
   fontFamily,
   iconSize,
@@ -100,10 +101,11 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     borderRadius: radius.control,
     borderWidth: 1.5,
-    borderColor: colors.hairline,
+    borderColor: applyOpacity(colors.text, 0.16),
     backgroundColor: colors.card,
   },
-  focusedBox: { borderColor: colors.focusAccent },
+  // Not the accent, which in the red themes would look like an error.
+  focusedBox: { borderColor: colors.text },
   invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,

@@ -25,7 +25,9 @@ describe.each(Object.values(THEMES))('the $name theme reaches a contrast of 4.5'
 
   test('for every text colour on every surface', () => {
     const surfaces = [colors.background, colors.card, colors.inputBackground];
-    expect(findLowContrastPairs([colors.text, colors.textSecondary, ...accents], surfaces)).toEqual([]);
+    expect(findLowContrastPairs([colors.text, colors.textSecondary, ...accents], surfaces)).toEqual(
+      [],
+    );
   });
 
   test.each(Object.entries(tones))('for text on the %s tint', (_name, { color, tint }) => {
