@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileService, Printer } from '@/shared/services/files';
+import { PAGE_MARGINS_PT, type FileService, type Printer } from '@/shared/services/files';
 
 const CONTENT_TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -42,7 +42,12 @@ export const files: FileService = {
 
 export const printer: Printer = {
   async sharePdf(fileName, html, { widthPt, heightPt }) {
-    const { uri } = await printToFileAsync({ html, width: widthPt, height: heightPt });
+    const { uri } = await printToFileAsync({
+      html,
+      width: widthPt,
+      height: heightPt,
+      margins: PAGE_MARGINS_PT,
+    });
     const file = prepareSharedFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, CONTENT_TYPES.pdf);

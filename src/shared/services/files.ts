@@ -18,6 +18,9 @@ export interface PageSize {
   heightPt: number;
 }
 
+/** Android takes a page's margins from CSS, and iOS from an option of the print job. */
+export const PAGE_MARGINS_PT = { top: 42, right: 42, bottom: 50, left: 42 };
+
 export interface Printer {
   /** Renders `html` to a PDF file and opens the share sheet. */
   sharePdf(fileName: string, html: string, pageSize: PageSize): Promise<void>;

@@ -1,4 +1,4 @@
-import type { PageSize } from '@/shared/services/files';
+import { PAGE_MARGINS_PT, type PageSize } from '@/shared/services/files';
 import { PALETTES } from '@/shared/theme/palettes';
 
 import { markup, type Markup } from './markup';
@@ -9,10 +9,11 @@ const { text, textSecondary, focusAccent, inputBackground: hairline } = PALETTES
 const FONT_FAMILY = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
 
 export function renderStyles({ widthPt, heightPt }: PageSize): Markup {
+  const { top, right, bottom, left } = PAGE_MARGINS_PT;
   return markup`<style>
     @page {
       size: ${widthPt}pt ${heightPt}pt;
-      margin: 42pt 42pt 50pt;
+      margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
       @bottom-right {
         content: counter(page) " / " counter(pages);
         font: 8pt ${FONT_FAMILY};
