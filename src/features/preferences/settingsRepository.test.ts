@@ -1,0 +1,88 @@
+import { settings } from '@/shared/database/schema';
+import { createManualClock, createTestDatabase } from '@test/database';
+import { buildSession, insertSessions } from '@test/factories';
+
+import { getRequiredGoalMin } from './goalHistory';
+import { readSettings, updateSettings } from './settingsRepository';
+
+async function createStore() {
+  const clock = createManualClock('2026-03-04T18:00');
+  const database = await createTestDatabase({ clock });
+  const read = () => database.read(readSettings);
+  return {
+    clock,
+    database,
+    read,
+    update: (changes) => database.write((tx) => updateSettings(tx, changes)),
+    readRequiredGoal: async (day) => getRequiredGoalMin(await read(), Date.parse(`${day}T00:00`)),
+  };
+}
+
+test.each([
+  ['focusMin', 70, 60],
+  ['breakMin', 0, 5],
+  ['dailyGoalMin', 1000, 720],
+  ['warningLeadMin', 2.4, 2],
+  ['longBreakInterval', 1, 2],
+])('%s of %d is stored as %d', async (key, input, expected) => {
+  const store = await createStore();
+  await store.update({ [key]: input });
+
+  expect((await store.read())[key]).toBe(expected);
+});
+
+test('a device setting writes no synced record', async () => {
+  const store = await createStore();
+  await store.update({ theme: 'dark' });
+
+  expect(await store.database.read((tx) => tx.orm.$count(settings))).toBe(0);
+});
+
+describe('goal history', () => {
+  test('a past day keeps the goal that was in force', async () => {
+    const store = await createStore();
+    await store.update({ dailyGoalMin: 300 });
+
+    expect(await store.readRequiredGoal('2026-03-03')).toBe(120);
+  });
+
+  test('a lower goal also applies to past days', async () => {
+    const store = await createStore();
+    await store.update({ dailyGoalMin: 60 });
+
+    expect(await store.readRequiredGoal('2026-03-03')).toBe(60);
+  });
+
+  test('today takes a raised goal when it had not met the old one', async () => {
+    const store = await createStore();
+    await store.update({ dailyGoalMin: 300 });
+
+    expect(await store.readRequiredGoal('2026-03-04')).toBe(300);
+  });
+
+  test('today stays met when the goal is raised afterwards', async () => {
+    const store = await createStore();
+    await insertSessions(store.database, [buildSession('2026-03-04T09:00', 120)]);
+    await store.update({ dailyGoalMin: 300 });
+
+    expect(await store.readRequiredGoal('2026-03-04')).toBe(120);
+  });
+
+  test('a goal held for a moment does not apply to past days', async () => {
+    const store = await createStore();
+    await store.update({ dailyGoalMin: 5 });
+    await store.update({ dailyGoalMin: 300 });
+
+    expect(await store.readRequiredGoal('2026-03-03')).toBe(120);
+  });
+
+  test('holds at most 200 goals', async () => {
+    const store = await createStore();
+    for (let dayIndex = 0; dayIndex < 210; dayIndex++) {
+      await store.update({ dailyGoalMin: 121 + dayIndex });
+      store.clock.advance(86_400_000);
+    }
+
+    expect((await store.read()).pastGoals).toHaveLength(200);
+  });
+});
