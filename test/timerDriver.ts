@@ -24,7 +24,8 @@ export async function createTimerDriver(settings: SettingsChanges = {}) {
     readState: () => database.read(readTimerState),
     advance: () => database.write(advanceTimer),
     runCommand: (command: TimerCommand) => database.write((tx) => runTimerCommand(tx, command)),
-    changeSettings: (changes: SettingsChanges) => database.write((tx) => updateSettings(tx, changes)),
+    changeSettings: (changes: SettingsChanges) =>
+      database.write((tx) => updateSettings(tx, changes)),
     readSchedule: () =>
       database.read(async (tx) => buildSchedule(await readTimerState(tx), await readSettings(tx))),
 

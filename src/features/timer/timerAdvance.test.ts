@@ -63,18 +63,25 @@ describe('completion', () => {
 });
 
 describe('long breaks', () => {
-  test.each([true, false])('follow the last focus of a set (auto-advance %s)', async (autoAdvance) => {
-    const timer = await createTimerDriver({ longBreakOn: true, longBreakInterval: 2, autoAdvance });
-    for (let count = 0; count < 3; count++) {
-      await timer.press('start');
-      await timer.passMinutes(25);
-      await timer.press('start');
-      await timer.passMinutes(15);
-    }
+  test.each([true, false])(
+    'follow the last focus of a set (auto-advance %s)',
+    async (autoAdvance) => {
+      const timer = await createTimerDriver({
+        longBreakOn: true,
+        longBreakInterval: 2,
+        autoAdvance,
+      });
+      for (let count = 0; count < 3; count++) {
+        await timer.press('start');
+        await timer.passMinutes(25);
+        await timer.press('start');
+        await timer.passMinutes(15);
+      }
 
-    const breaks = (await listPhases(timer)).filter((phase) => phase.startsWith('break'));
-    expect(breaks).toEqual(['break 5', 'break 15', 'break 5']);
-  });
+      const breaks = (await listPhases(timer)).filter((phase) => phase.startsWith('break'));
+      expect(breaks).toEqual(['break 5', 'break 15', 'break 5']);
+    },
+  );
 
   test('do not follow a skipped focus', async () => {
     const timer = await createTimerDriver({ longBreakOn: true, longBreakInterval: 2 });

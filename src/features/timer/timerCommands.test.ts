@@ -88,7 +88,10 @@ describe('stop', () => {
     timer.clock.advance(25 * 60_000);
     await timer.runCommand(stop);
 
-    expect(await timer.listSessions()).toMatchObject([{ status: 'completed' }, { status: 'running' }]);
+    expect(await timer.listSessions()).toMatchObject([
+      { status: 'completed' },
+      { status: 'running' },
+    ]);
   });
 });
 
@@ -113,14 +116,20 @@ describe('skip', () => {
     expect(await timer.readState()).toMatchObject({ session: null, position: { phase: 'break' } });
   });
 
-  test.each([true, false])('readies the focus from a break (auto-advance %s)', async (autoAdvance) => {
-    const timer = await createTimerDriver({ autoAdvance, autoStartFocus: true });
-    await timer.press('start');
-    await timer.passMinutes(25);
-    await timer.press('skip');
+  test.each([true, false])(
+    'readies the focus from a break (auto-advance %s)',
+    async (autoAdvance) => {
+      const timer = await createTimerDriver({ autoAdvance, autoStartFocus: true });
+      await timer.press('start');
+      await timer.passMinutes(25);
+      await timer.press('skip');
 
-    expect(await timer.readState()).toMatchObject({ session: null, position: { phase: 'focus' } });
-  });
+      expect(await timer.readState()).toMatchObject({
+        session: null,
+        position: { phase: 'focus' },
+      });
+    },
+  );
 
   test('does not advance the cycle', async () => {
     const timer = await createTimerDriver();

@@ -35,7 +35,10 @@ const clockJump = fc.record({
   elapsedMs: fc.integer({ min: -400 * 24 * 60, max: 400 * 24 * 60 }).map((min) => min * MINUTE_MS),
   isAwake: fc.boolean(),
 });
-const anyStep = fc.oneof({ weight: 10, arbitrary: steadyStep }, { weight: 1, arbitrary: clockJump });
+const anyStep = fc.oneof(
+  { weight: 10, arbitrary: steadyStep },
+  { weight: 1, arbitrary: clockJump },
+);
 
 /** Runs random steps and calls `verify` after each one in which the app was awake. */
 function assertInvariant(step, verify) {
@@ -72,7 +75,9 @@ test('actualSec is within the planned time and is the sum of the intervals', () 
     for (const { actualSec, plannedMin, runningIntervals } of await timer.listSessions()) {
       expect(actualSec).toBeGreaterThanOrEqual(0);
       expect(actualSec).toBeLessThanOrEqual(plannedMin * 60);
-      expect(runningIntervals.reduce((sum, { durationSec }) => sum + durationSec, 0)).toBe(actualSec);
+      expect(runningIntervals.reduce((sum, { durationSec }) => sum + durationSec, 0)).toBe(
+        actualSec,
+      );
     }
   }));
 

@@ -6,8 +6,9 @@ import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanim
 import type { Phase } from '@/features/sessions/session';
 import { applyOpacity, durationMs, mixColors, useTheme } from '@/shared/theme';
 
-import { DIAL_MARGIN, getDiscSize, getRingPath, KNOB_RADIUS, RING_STROKE } from './dialGeometry';
+import { DIAL_MARGIN, getRingPath, KNOB_RADIUS, RING_STROKE } from './dialGeometry';
 import { Disc } from './Disc';
+import { Glow } from './Glow';
 
 interface DialProps {
   /** The outer diameter of the ring. The dial's box is larger by `DIAL_MARGIN` on each side. */
@@ -24,6 +25,7 @@ interface DialProps {
 
 /** A tick or a drag moves the arc by less than this, and is drawn without an animation. */
 const MIN_ANIMATED_STEP = 0.06;
+const DISC_RATIO = 0.855;
 const TRACK_OPACITY = 0.14;
 
 export function Dial({
@@ -39,7 +41,6 @@ export function Dial({
   const boxSize = size + 2 * DIAL_MARGIN;
   const center = boxSize / 2;
   const ringRadius = (size - RING_STROKE) / 2;
-  const discSize = getDiscSize(size);
 
   const arcEnd = useSharedValue(progress);
   useEffect(() => {
@@ -52,19 +53,13 @@ export function Dial({
   });
 
   const arcColor = isPaused ? mixColors(accent, colors.background, 0.5) : accent;
-  const glow = [
-    `0 ${size * 0.08}px ${size * 0.26}px ${applyOpacity(accent, isDark ? 0.16 : 0.24)}`,
-    `0 0 ${size * 0.7}px ${size * 0.25}px ${applyOpacity(accent, 0.07)}`,
-  ].join();
 
   return (
     <View style={[styles.box, { width: boxSize, height: boxSize }]}>
-      <View
-        style={{ width: discSize, height: discSize, borderRadius: discSize, boxShadow: glow }}
-      />
+      <Glow dialSize={size} color={accent} opacity={isDark ? 0.16 : 0.18} />
       <View style={styles.layer}>
         <Canvas style={{ width: boxSize, height: boxSize }}>
-          <Disc center={center} radius={discSize / 2 + 0.5} gradient={dialGradients[phase]} />
+          <Disc center={center} radius={(size * DISC_RATIO) / 2} gradient={dialGradients[phase]} />
           <Group style="stroke" strokeWidth={RING_STROKE} strokeCap="round">
             <Circle
               cx={center}

@@ -8,17 +8,12 @@ export const KNOB_RADIUS = 14;
 /** The canvas extends this far past the ring, so the knob is not clipped and is easy to touch. */
 export const DIAL_MARGIN = 18;
 
-const DISC_RATIO = 0.855;
 const TOUCH_BAND_WIDTH = 30;
 
 /** Relative to the top left corner of the canvas. */
 export interface Point {
   x: number;
   y: number;
-}
-
-export function getDiscSize(size: number): number {
-  return Math.round(size * DISC_RATIO);
 }
 
 /** An SVG path of a full circle that starts at the top and runs clockwise. */

@@ -12,7 +12,9 @@ async function startTimer(settings) {
 
 async function listTimes(timer) {
   const schedule = await timer.readSchedule();
-  return schedule.map(({ kind, fireAt }) => `${kind} ${new Date(fireAt).toISOString().slice(11, 16)}`);
+  return schedule.map(
+    ({ kind, fireAt }) => `${kind} ${new Date(fireAt).toISOString().slice(11, 16)}`,
+  );
 }
 
 describe('buildSchedule', () => {
@@ -30,7 +32,11 @@ describe('buildSchedule', () => {
   test('leaves out a warning whose lead time is the whole phase', async () => {
     const timer = await startTimer({ warningOn: true, warningLeadMin: 5 });
 
-    expect(await listTimes(timer)).toEqual(['warning 10:20', 'completion 10:25', 'completion 10:30']);
+    expect(await listTimes(timer)).toEqual([
+      'warning 10:20',
+      'completion 10:25',
+      'completion 10:30',
+    ]);
   });
 
   test('fits the longest automatic set within the 64 that iOS allows', async () => {

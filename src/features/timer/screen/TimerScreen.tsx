@@ -35,12 +35,12 @@ export function TimerScreen(): ReactElement {
   }
 
   const header = (
-    <Fade isHidden={isHidden}>
+    <Fade isHidden={isHidden} style={styles.aboveGlow}>
       <TimerHeader />
     </Fade>
   );
   const phaseIndicator = (
-    <Fade isHidden={isHidden} style={styles.phase}>
+    <Fade isHidden={isHidden} style={[styles.aboveGlow, { marginTop: layout.headerGap }]}>
       <PhaseIndicator isInline={layout.isCompact} />
     </Fade>
   );
@@ -74,7 +74,7 @@ export function TimerScreen(): ReactElement {
         {layout.arrangement === 'besideControls' && (
           <View style={styles.columns}>
             <View style={[styles.dialColumn, { height: availableHeight }]}>{dial}</View>
-            <View style={[styles.column, styles.spacedColumn]}>
+            <View style={styles.column}>
               {header}
               {phaseIndicator}
               {controls}
@@ -89,7 +89,7 @@ export function TimerScreen(): ReactElement {
               {dial}
               {controls}
             </View>
-            <View style={[styles.column, styles.spacedColumn]}>
+            <View style={[styles.column, { minHeight: availableHeight }]}>
               {header}
               {cards}
             </View>
@@ -111,10 +111,9 @@ export function TimerScreen(): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  column: { flex: 1 },
-  spacedColumn: { gap: spacing.sm },
+  column: { flex: 1, justifyContent: 'center', gap: spacing.sm },
   dialColumn: { flex: 1, justifyContent: 'center' },
-  phase: { marginTop: spacing.xs, zIndex: 1 },
+  aboveGlow: { zIndex: 1 },
   controls: { marginBottom: spacing.md },
   cards: { gap: spacing.sm },
 }));

@@ -1,0 +1,138 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/services';
+import { setAppState, settle, suspendApp } from '@test/time';
+import { getClock, pressControl, runFocus } from '@test/timerScreen';
+
+import { strings } from '../strings';
+
+const now = '2026-03-04T10:00';
+const parseTime = (time) => Date.parse(`2026-03-04T${time}`);
+
+function createServicesWithPermission(permission) {
+  const services = createTestServices();
+  services.notifier.permission = permission;
+  return services;
+}
+
+async function respond(notifier, { action, subject }) {
+  act(() => notifier.respond({ action, subject }));
+  await settle();
+}
+
+describe('schedule', () => {
+  test('acceptance 3: in the background the warning arrives, then the completion', async () => {
+    const { services } = await renderApp({ now, settings: { warningOn: true, warningLeadMin: 2 } });
+    await pressControl('Start focus');
+    await setAppState('background');
+    jest.setSystemTime(parseTime('10:25'));
+
+    const [warning, completion] = services.notifier.delivered;
+    expect(warning).toMatchObject({ kind: 'warning', fireAt: parseTime('10:23') });
+    expect(completion).toMatchObject({ kind: 'completion', fireAt: parseTime('10:25') });
+    expect(strings.notifications.messages).toContain(completion.body);
+  });
+
+  test('is cancelled by a pause', async () => {
+    const { services } = await renderApp({ now });
+    await pressControl('Start focus');
+    await pressControl('Pause');
+
+    expect(services.notifier.scheduled).toEqual([]);
+  });
+
+  test('a restart at minute 5, opened at minute 8, shows 17:00 and schedules nothing twice', async () => {
+    const { services } = await renderApp({ now });
+    await runFocus(5);
+    screen.unmount();
+    await renderApp({ services, now: '2026-03-04T10:08' });
+
+    expect(getClock()).toHaveTextContent('17:00');
+    expect(services.notifier.scheduleCalls).toHaveLength(2);
+  });
+
+  test('a refusal by the system is reported', async () => {
+    const { services } = await renderApp({ now });
+    services.notifier.schedule = () => Promise.reject(new Error('Alarm limit reached'));
+    await pressControl('Start focus');
+
+    expect(screen.getByText(strings.notifications.failed)).toBeOnTheScreen();
+  });
+});
+
+describe('permission', () => {
+  test('acceptance 12: when denied, the banner shows and the timer runs', async () => {
+    await renderApp({ now, services: createServicesWithPermission('denied') });
+    await pressControl('Start focus');
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+    expect(getClock()).toHaveTextContent('24:59');
+  });
+
+  test('the banner opens the system settings', async () => {
+    const { services } = await renderApp({ now, services: createServicesWithPermission('denied') });
+    fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+
+    expect(services.notifier.settingsOpenCount).toBe(1);
+  });
+
+  test('granting it in the system settings schedules the running phase', async () => {
+    const { services } = await renderApp({ now, services: createServicesWithPermission('denied') });
+    await pressControl('Start focus');
+    services.notifier.permission = 'granted';
+    await suspendApp(10_000);
+
+    expect(services.notifier.scheduled).toHaveLength(2);
+  });
+
+  test('the first Start asks for it without waiting for the answer', async () => {
+    const services = createServicesWithPermission('undetermined');
+    services.notifier.requestPermission = jest.fn(() => new Promise(() => {}));
+    await renderApp({ now, services });
+    await pressControl('Start focus');
+
+    expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
+    expect(getClock()).toHaveTextContent('24:59');
+  });
+});
+
+describe('actions', () => {
+  test('+5 min on the warning applies once when repeated', async () => {
+    const { services } = await renderApp({ now, settings: { warningOn: true } });
+    await runFocus(23);
+    const [warning] = services.notifier.delivered;
+    await respond(services.notifier, warning);
+    await respond(services.notifier, warning);
+
+    expect(getClock()).toHaveTextContent('07:00');
+  });
+
+  test('Start focus launches a killed app and starts the next focus', async () => {
+    const { services } = await renderApp({ now });
+    await pressControl('Start focus');
+    const breakCompletion = services.notifier.scheduled.at(-1);
+    screen.unmount();
+    services.notifier.respond(breakCompletion);
+    await renderApp({ services, now: '2026-03-04T10:40' });
+
+    expect(screen.getByText(/^Ends at 11:05/)).toBeOnTheScreen();
+  });
+
+  test('Start break from an earlier cycle does nothing', async () => {
+    const { services } = await renderApp({ now, settings: { autoAdvance: false } });
+    await runFocus(25);
+    await pressControl('Skip');
+    await runFocus(25);
+    await respond(services.notifier, services.notifier.delivered[0]);
+
+    expect(screen.getByRole('button', { name: 'Start break' })).toBeOnTheScreen();
+  });
+
+  test('a tap on a notification opens the Timer', async () => {
+    const { services, getPathname } = await renderApp({ now, initialUrl: '/add-entry' });
+    await respond(services.notifier, { action: null, subject: { sessionId: '', plannedMin: 25 } });
+
+    expect(getPathname()).toBe('/');
+  });
+});
