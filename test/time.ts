@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -5,6 +6,9 @@ import { AppState, type AppStateStatus } from 'react-native';
 const SETTLE_ROUND_COUNT = 8;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+// Fake timers delay a zero timeout by 1 ms when another timer sets it, which `settle` would miss.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 // React Native's mock of AppState emits nothing.
 AppState.currentState = 'active';
