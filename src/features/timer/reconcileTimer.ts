@@ -16,7 +16,9 @@ export async function reconcileTimer(tx: WriteTransaction): Promise<void> {
   await discardSupersededPhases(tx);
   const [winner, ...others] = await listActiveSessions(tx);
   if (!winner) return;
-  const closedSessions = others.map((session) => closeSession(session, winner));
+  // A stamp lies in the future after a device's clock was set forward.
+  const closedAt = Math.min(winner.updatedAt, tx.now + tx.clockOffsetMs);
+  const closedSessions = others.map((session) => closeSession(session, closedAt));
   await saveRecords(tx, sessions, closedSessions);
   await updateActiveTimer(tx, winner, false);
 }
@@ -52,9 +54,9 @@ function listSupersededPhases(tx: Transaction): Promise<Pick<Session, 'id' | 'up
     );
 }
 
-/** Closes `session` at the winner's stamp, which is in server time and the same on every device. */
-function closeSession(session: ActiveSession, winner: ActiveSession): Session {
-  const closingTime = { now: winner.updatedAt, clockOffsetMs: 0 };
+/** `closedAt` is in server time. */
+function closeSession(session: ActiveSession, closedAt: number): Session {
+  const closingTime = { now: closedAt, clockOffsetMs: 0 };
   if (hasExpired(session, closingTime)) return completeSession(session);
   return { ...abandonSession(session, closingTime), updatedAt: getAutomaticStamp(session) };
 }

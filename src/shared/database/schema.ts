@@ -57,7 +57,7 @@ export const sessions = sqliteTable(
     cycleCompleted: integer('cycle_completed', { mode: 'boolean' }).notNull(),
     /** The session whose completion started this one, until a user acts on this one. */
     afterSessionId: text('after_session_id'),
-    /** The session that this one's completion started. Edits and tombstones keep it. */
+    /** The id for a phase that this one's completion starts. Edits and tombstones keep it. */
     nextSessionId: text('next_session_id'),
   },
   (table) => [

@@ -1,5 +1,3 @@
-import { v5 as createNameBasedUuid } from 'uuid';
-
 import type { SyncedSettings } from '@/features/preferences/settings';
 import { EMPTY_SESSION, type Session } from '@/features/sessions/session';
 import { MINUTE_MS } from '@/shared/time';
@@ -8,7 +6,6 @@ import type { RunningSession } from './countdown';
 import { completeSession } from './sessionTransitions';
 
 const DEFAULT_SET_SIZE = 4;
-const PHASE_ID_NAMESPACE = '6f1d0c52-8a3e-4b79-9d54-2c7e1b0a9f36';
 
 /** Where a phase stands among the day's cycles. A cycle is a focus and the break after it. */
 export type CyclePosition = Pick<Session, 'phase' | 'cycleIndex' | 'cycleCompleted'>;
@@ -73,7 +70,7 @@ export function completePhase(session: RunningSession, settings: SyncedSettings)
   if (!startsNextPhase) return { completed, next: null };
 
   const next = createPhase(getNextPosition(session), settings, {
-    id: createNameBasedUuid(`${session.id}:${session.updatedAt}`, PHASE_ID_NAMESPACE),
+    id: completed.nextSessionId,
     updatedAt: completed.updatedAt,
     startedAt: session.phaseEndsAt,
     clockOffsetMs: session.clockOffsetMs,
@@ -81,5 +78,5 @@ export function completePhase(session: RunningSession, settings: SyncedSettings)
     tagId: session.tagId,
     afterSessionId: session.id,
   });
-  return { completed: { ...completed, nextSessionId: next.id }, next };
+  return { completed, next };
 }

@@ -1,3 +1,5 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
 import { PHASE_MIN_LIMIT } from '@/features/preferences/settings';
 import { createSessionTombstone, type Session } from '@/features/sessions/session';
 import type { RunningInterval } from '@/shared/database/schema';
@@ -21,6 +23,7 @@ import {
 const MIN_RECORDED_FOCUS_SEC = 60;
 const MAX_INTERVAL_COUNT = 100;
 const EXTENSION_MIN = 5;
+const PHASE_ID_NAMESPACE = '6f1d0c52-8a3e-4b79-9d54-2c7e1b0a9f36';
 /** Above the error of a measured clock offset, so two devices never correct each other in turn. */
 const CLOCK_SETBACK_TOLERANCE_MS = 10 * SECOND_MS;
 
@@ -59,13 +62,17 @@ export function extendSession(session: ActiveSession): ActiveSession {
   return { ...session, plannedMin, remainingSecWhenPaused };
 }
 
-/** Completes at `phaseEndsAt`, so the result does not depend on when or where it is computed. */
-export function completeSession(session: RunningSession): Session {
+/**
+ * Completes at `phaseEndsAt`, so the result does not depend on when or where it is computed.
+ * `nextSessionId` is set even if no phase starts here: one can start on a device with other settings.
+ */
+export function completeSession(session: RunningSession): Session & { nextSessionId: string } {
   return {
     ...recordElapsedTime(session, getPlannedSec(session)),
     ...NO_COUNTDOWN,
     status: 'completed',
     endedAt: session.phaseEndsAt,
+    nextSessionId: createNameBasedUuid(`${session.id}:${session.updatedAt}`, PHASE_ID_NAMESPACE),
     updatedAt: getCompletionStamp(session),
   };
 }
