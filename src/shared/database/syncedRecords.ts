@@ -45,14 +45,19 @@ async function upsertRecords<Table extends SyncedTable>(
   { dirty, condition }: { dirty: boolean; condition: string },
 ): Promise<number> {
   if (records.length === 0) return 0;
-  const columns = Object.entries(getTableColumns<SyncedTable>(table));
-  const names = columns.map(([, column]) => column.name);
-  const values = columns.map(([key]) => (key === 'dirty' ? Number(dirty) : `value ->> '${key}'`));
+  const columns = Object.entries(getTableColumns<SyncedTable>(table)).filter(
+    ([key]) => key !== 'dirty',
+  );
+  const keys = columns.map(([key]) => key as keyof SyncedRecord<Table>);
+  const names = [...columns.map(([, column]) => column.name), 'dirty'];
+  const values = [...keys.map((_key, index) => `value ->> ${index}`), Number(dirty)];
   const assignments = names.map((name) => `${name} = excluded.${name}`);
+  // Arrays take less than half the bytes of objects.
+  const rows = records.map((record) => keys.map((key) => record[key]));
   // `where true` tells SQLite's parser that `on conflict` is not a join constraint.
   await tx.orm.run(sql`
     insert into ${sql.raw(`${getTableName(table)} (${names.join()})`)}
-    select ${sql.raw(values.join())} from json_each(${JSON.stringify(records)}) where true
+    select ${sql.raw(values.join())} from json_each(${JSON.stringify(rows)}) where true
     on conflict (id) do update set ${sql.raw(`${assignments.join()} where ${condition}`)}`);
   const [writtenCount] = await tx.orm.get<[number]>(sql`select changes()`);
   if (writtenCount > 0) tx.changedTables.add(table);
