@@ -20,7 +20,7 @@ export interface PlainRecord extends RecordHeader {
   payload: string;
 }
 
-function encodeAssociatedData(key: SyncKey, header: RecordHeader): string {
+export function encodeAssociatedData(key: SyncKey, header: RecordHeader): string {
   return JSON.stringify([key.keyId, header.id, header.type, header.updatedAt, header.deleted]);
 }
 

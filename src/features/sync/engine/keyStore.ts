@@ -1,8 +1,10 @@
+import type { Database } from '@/shared/database/database';
 import { SECURE_KEYS } from '@/shared/services/storageKeys';
 import type { KeyValueStore } from '@/shared/services/system';
 
 import { decodeBase64, encodeBase64 } from '../encryption/base64';
 import type { SyncKey } from '../encryption/syncKey';
+import { CLEARED_CURSOR, updateSyncState } from './syncStateRepository';
 
 interface StoredKey {
   accountId: string;
@@ -32,4 +34,13 @@ export function saveSyncKey(
 
 export function removeSyncKey(secureStore: KeyValueStore): Promise<void> {
   return secureStore.removeItem(SECURE_KEYS.syncKey);
+}
+
+/** Keeps `accountId` and `keyId`, so that the next sign-in can tell what it has to upload. */
+export async function clearKeyAndCursor(
+  database: Database,
+  secureStore: KeyValueStore,
+): Promise<void> {
+  await removeSyncKey(secureStore);
+  await database.write((tx) => updateSyncState(tx, CLEARED_CURSOR));
 }

@@ -1,7 +1,7 @@
 import { yieldToUi } from '@/shared/yieldToUi';
 
-/** Encrypting or decrypting this many records takes about one frame in an interpreter. */
-const CHUNK_SIZE = 100;
+/** Encrypting or decrypting this many records takes one or two frames in an interpreter. */
+const CHUNK_SIZE = 50;
 
 /** Concatenates the results of `mapChunk`, and yields to the UI between two calls. */
 export async function mapInChunks<Item, Result>(

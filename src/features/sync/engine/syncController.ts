@@ -11,10 +11,9 @@ import type {
   EnterPassphraseResult,
   SyncServices,
 } from './accountSync';
-import { removeSyncKey } from './keyStore';
+import { clearKeyAndCursor } from './keyStore';
 import { SyncScheduler } from './syncScheduler';
 import type { SyncInputs } from './syncSnapshot';
-import { CLEARED_CURSOR, updateSyncState } from './syncStateRepository';
 
 /** An operation that makes a request rejects with an `ApiError` when the request fails. */
 export interface SyncController {
@@ -104,11 +103,8 @@ export function createSyncController(database: Database, services: SyncServices)
       }),
     forgetAccount: () =>
       runWhileStopped(async () => {
-        await removeSyncKey(services.secureStore);
-        await database.write(async (tx) => {
-          await updateSettings(tx, { syncOn: false });
-          await updateSyncState(tx, CLEARED_CURSOR);
-        });
+        await saveSyncOn(false);
+        await clearKeyAndCursor(database, services.secureStore);
       }),
   };
 }
