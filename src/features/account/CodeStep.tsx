@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { isApiError } from '@/shared/api/apiError';
 import { Button } from '@/shared/components/Button';
+import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
 import { playHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services/services';
-import { spacing } from '@/shared/theme';
+import { layout, spacing } from '@/shared/theme';
 
 import { ButtonGroup } from './ButtonGroup';
 import { CodeInput } from './CodeInput';
 import { CodeStatus } from './CodeStatus';
 import { FormColumn } from './FormColumn';
-import { FormHeading } from './FormHeading';
+import { IconHeading } from './IconHeading';
 import { LockoutBanner } from './LockoutBanner';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { CODE_LENGTH, RESEND_DELAY_MS } from './signInRules';
@@ -68,7 +69,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
   const retryAction = { label: strings.code.retry, onPress: () => verifyCode(code) };
   return (
     <FormColumn>
-      <FormHeading
+      <IconHeading
         icon={MailCheck}
         title={strings.code.title}
         message={strings.code.message}
@@ -83,12 +84,19 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         <RequestErrorBanner error={error} action={verification.error ? retryAction : undefined} />
       )}
       <ButtonGroup>
-        {!lockout && (
+        {!lockout && resendWaitSec > 0 && (
+          <View style={styles.countdown}>
+            <Text color="textSecondary" align="center" tabular>
+              {strings.code.resendIn(resendWaitSec)}
+            </Text>
+          </View>
+        )}
+        {!lockout && resendWaitSec === 0 && (
           <Button
-            variant="secondary"
+            variant="tinted"
             size="small"
-            label={resendWaitSec > 0 ? strings.code.resendIn(resendWaitSec) : strings.code.resend}
-            disabled={resendWaitSec > 0 || verification.isPending}
+            label={strings.code.resend}
+            disabled={verification.isPending}
             loading={resend.isPending}
             onPress={resendCode}
           />
@@ -106,4 +114,5 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md },
+  countdown: { minHeight: layout.minTarget, justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { FormTextField } from '@/shared/components/FormTextField';
 
 import { FormColumn } from './FormColumn';
-import { FormHeading } from './FormHeading';
+import { IconHeading } from './IconHeading';
 import { LockoutBanner } from './LockoutBanner';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { emailFormSchema } from './signInRules';
@@ -43,7 +43,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
 
   return (
     <FormColumn>
-      <FormHeading icon={Mail} title={strings.email.title} message={strings.email.message} />
+      <IconHeading icon={Mail} title={strings.email.title} message={strings.email.message} />
       <FormTextField
         control={control}
         name="email"

@@ -25,7 +25,7 @@ export const strings = {
   },
   email: {
     title: 'Sign in',
-    message: 'We’ll email you a 6-digit code. If you’re new, that also creates your account.',
+    message: 'We’ll email you a 6-digit code.\nNew here? It also creates your account.',
     label: 'Email',
     placeholder: 'you@example.com',
     hint: 'Used only to sign you in. No newsletters.',
@@ -89,7 +89,7 @@ export const strings = {
     subtitle: 'Erases your email and the cloud copy',
     title: 'Delete your account?',
     message:
-      'Your email address, the cloud copy and any Premium tied to this account are erased for good. Each device keeps what it already has.',
+      'Your email, the cloud copy and any Premium tied to this account are erased for good. Your devices keep their sessions.',
     done: 'Account deleted',
   },
 } as const;

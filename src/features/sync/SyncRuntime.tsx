@@ -38,7 +38,9 @@ export function SyncRuntime(): null {
   useEffect(() => controller.start(), [controller]);
 
   useEffect(() => {
-    if (account !== undefined) controller.setInputs({ account, isPremium, isForeground });
+    if (account === undefined) return;
+    // A rejected token pauses sync as a lapse does, also after a restart.
+    controller.setInputs({ account, isPremium: isPremium && !account?.rejectedAt, isForeground });
   }, [controller, account, isPremium, isForeground]);
 
   useForegroundEffect(() => {

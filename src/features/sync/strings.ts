@@ -16,6 +16,7 @@ export const strings = {
     confirmAccount: 'Upload to this account',
     turnOff: 'Not now',
   },
+  retrying: 'Trying again…',
   signInExpired: 'Your sign-in has expired',
   labels: {
     off: 'Off',
@@ -32,18 +33,18 @@ export const strings = {
   },
   intro: {
     title: 'Sync is off',
-    message: 'Everything stays on this device until you turn it on.',
+    message: 'This device keeps its sessions to itself.',
     timer: {
       title: 'One timer everywhere',
-      subtitle: 'Start on your phone, pause on your tablet.',
+      subtitle: 'Start on your phone, pause on your tablet',
     },
     history: {
       title: 'The same history',
-      subtitle: 'Sessions, tags and your goal, even after working offline.',
+      subtitle: 'Sessions, tags and goal, even offline',
     },
     privacy: {
       title: 'Only you can read it',
-      subtitle: 'Encrypted on your device with a passphrase we never see.',
+      subtitle: 'Encrypted with your own passphrase',
     },
     signIn: 'Sign in to sync',
     turnOn: 'Turn on sync',
@@ -166,7 +167,7 @@ export const strings = {
   },
   reset: {
     label: 'Reset sync',
-    subtitle: 'Erase the cloud copy and choose a new passphrase',
+    subtitle: 'Start over with a new passphrase',
     title: 'Reset sync?',
     message:
       'This erases the cloud copy for good. Each device keeps what it has and uploads it again under your new passphrase.',

@@ -35,7 +35,7 @@ export function useSyncSnapshot<Value>(select: (snapshot: SyncSnapshot) => Value
 export function useSyncStatus(): SyncStatus {
   const status = useSyncSnapshot((snapshot) => snapshot.status);
   const account = useAccount();
-  // Premium ends some days after a 401, and only signing in, not a renewal, brings it back.
+  // The controller reports a rejected token as a lapse, but a renewal would not end it.
   return status.kind === 'lapsed' && account?.rejectedAt ? SIGN_IN_AGAIN : status;
 }
 

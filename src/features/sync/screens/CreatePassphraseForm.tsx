@@ -8,7 +8,7 @@ import { Keyboard } from 'react-native';
 
 import { ButtonGroup } from '@/features/account/ButtonGroup';
 import { FormColumn } from '@/features/account/FormColumn';
-import { FormHeading } from '@/features/account/FormHeading';
+import { IconHeading } from '@/features/account/IconHeading';
 import { RequestErrorBanner } from '@/features/account/RequestErrorBanner';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
@@ -52,7 +52,7 @@ export function CreatePassphraseForm({
 
   return (
     <FormColumn>
-      <FormHeading
+      <IconHeading
         icon={KeyRound}
         title={wasResetElsewhere ? text.resetTitle : text.title}
         message={wasResetElsewhere ? text.resetMessage : text.message}

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import { ButtonGroup } from '@/features/account/ButtonGroup';
 import { FormColumn } from '@/features/account/FormColumn';
-import { FormHeading } from '@/features/account/FormHeading';
+import { IconHeading } from '@/features/account/IconHeading';
 import { RequestErrorBanner } from '@/features/account/RequestErrorBanner';
 import { Button } from '@/shared/components/Button';
 import { FormTextField } from '@/shared/components/FormTextField';
@@ -48,7 +48,7 @@ export function EnterPassphraseForm({
 
   return (
     <FormColumn>
-      <FormHeading
+      <IconHeading
         icon={LockKeyhole}
         title={wasResetElsewhere ? text.resetTitle : text.title}
         message={wasResetElsewhere ? text.resetMessage : text.message}

@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 
 import { ButtonGroup } from '@/features/account/ButtonGroup';
 import { FormColumn } from '@/features/account/FormColumn';
-import { FormHeading } from '@/features/account/FormHeading';
+import { IconHeading } from '@/features/account/IconHeading';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import type { IconComponent } from '@/shared/components/types';
@@ -50,7 +50,7 @@ export function StatusCard({ status }: { status: CardStatus }): ReactElement {
   return (
     <Card style={styles.card}>
       <FormColumn>
-        <FormHeading icon={ICONS_BY_KIND[status.kind]} {...heading} />
+        <IconHeading icon={ICONS_BY_KIND[status.kind]} {...heading} />
         {(status.kind === 'downloading' || status.kind === 'uploading') && (
           <TransferProgress transfer={status} />
         )}

@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
 import { FormColumn } from '@/features/account/FormColumn';
-import { FormHeading } from '@/features/account/FormHeading';
+import { IconHeading } from '@/features/account/IconHeading';
 import { Button } from '@/shared/components/Button';
-import { IconTile } from '@/shared/components/IconTile';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 
 import { strings } from '../strings';
 import { useSetSyncOn } from '../useSync';
 import { AccountRow } from './AccountRow';
+import { DevicesIllustration } from './DevicesIllustration';
 
 /** `email` is undefined when nobody is signed in. */
 export function SyncIntro({ email }: { email: string | undefined }): ReactElement {
@@ -22,11 +21,12 @@ export function SyncIntro({ email }: { email: string | undefined }): ReactElemen
   const text = strings.intro;
   return (
     <FormColumn>
-      <FormHeading icon={RefreshCw} title={text.title} message={text.message} />
+      <DevicesIllustration />
+      <IconHeading title={text.title} message={text.message} />
       <Section>
-        <Row leading={<IconTile icon={TabletSmartphone} />} {...text.timer} />
-        <Row leading={<IconTile icon={ChartColumn} />} {...text.history} />
-        <Row leading={<IconTile icon={ShieldCheck} />} {...text.privacy} />
+        <Row icon={Timer} {...text.timer} />
+        <Row icon={ChartColumn} {...text.history} />
+        <Row icon={ShieldCheck} {...text.privacy} />
       </Section>
       {email ? (
         <>

@@ -43,6 +43,7 @@ export function SyncOverview({ status, email }: SyncOverviewProps): ReactElement
   const today = useToday();
   const setSyncOn = useSetSyncOn();
   const [isResetVisible, setIsResetVisible] = useState(false);
+  const canReset = lastSyncedAt !== null && !KINDS_WITHOUT_RESET.includes(status.kind);
   const text = strings.details;
 
   return (
@@ -77,7 +78,7 @@ export function SyncOverview({ status, email }: SyncOverviewProps): ReactElement
         )}
         <AccountRow email={email} />
       </Section>
-      {!KINDS_WITHOUT_RESET.includes(status.kind) && (
+      {canReset && (
         <Section>
           <Row
             destructive

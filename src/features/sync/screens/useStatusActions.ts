@@ -2,10 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { refreshEntitlement } from '@/features/billing/refreshEntitlement';
+import { showToast } from '@/shared/components/toast';
 import { useDatabase } from '@/shared/database/useDatabase';
 import { useServices } from '@/shared/services/services';
 
 import type { StatusAction } from '../describeStatus';
+import { strings } from '../strings';
 import { useSetSyncOn, useSyncController } from '../useSync';
 
 export function useStatusActions(): Record<StatusAction, () => unknown> {
@@ -21,7 +23,11 @@ export function useStatusActions(): Record<StatusAction, () => unknown> {
   return {
     signIn: () => router.navigate('/sign-in'),
     seePremium: () => router.navigate('/paywall'),
-    retry: () => controller.syncNow(),
+    retry() {
+      // The status does not change if the attempt fails again.
+      showToast({ message: strings.retrying });
+      controller.syncNow();
+    },
     async checkAgain() {
       await refreshEntitlement(database, billing);
       controller.syncNow();

@@ -9,8 +9,8 @@ import { spacing, type Tone } from '@/shared/theme';
 /** In a shorter window the icon would push the form under the keyboard. */
 const MIN_HEIGHT_FOR_ICON = 700;
 
-interface FormHeadingProps {
-  icon: IconComponent;
+interface IconHeadingProps {
+  icon?: IconComponent;
   title: string;
   message: string;
   /** Shown in bold below `message`. */
@@ -18,17 +18,17 @@ interface FormHeadingProps {
   tone?: Tone;
 }
 
-export function FormHeading({
+export function IconHeading({
   icon,
   title,
   message,
   emphasis,
   tone,
-}: FormHeadingProps): ReactElement {
+}: IconHeadingProps): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <View style={styles.heading}>
-      {height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} tone={tone} size={64} />}
+      {icon && height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} tone={tone} size={64} />}
       <View style={styles.labels}>
         <Text role="heading" variant="title" align="center">
           {title}
