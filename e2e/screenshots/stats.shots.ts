@@ -4,10 +4,13 @@ import type { Session } from '@/features/sessions/session';
 import { DAY_MS } from '@/shared/time';
 import { buildSession, buildTag } from '@test/factories';
 
-import { openApp } from '../support/app';
+import { openApp, type OpenAppOptions } from '../support/app';
 import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
 
+const LOAD_TIMEOUT_MS = 60_000;
 const NOW = '2026-03-27T16:00Z';
+/** Text that appears once each period has loaded. */
+const PERIOD_MARKERS = { Day: /^Of daily goal/, Month: /^March 2026/, All: /^Best (month|year)/ };
 const PREMIUM_HISTORY = { now: NOW, premium: true, history: 1500 };
 
 /** Good mornings, abandoned afternoons and a quiet current week: all three recommendations. */
@@ -25,6 +28,23 @@ function buildStrugglingHistory(): Session[] {
   });
 }
 
+/** Streaks and the heatmap load in chunks, after the rest of the screen. */
+async function waitUntilLoaded(page: Page): Promise<void> {
+  const options = { timeout: LOAD_TIMEOUT_MS };
+  await expect(page.getByLabel(/^Best streak: \d/)).toBeAttached(options);
+  await expect(page.getByRole('progressbar')).toHaveCount(0, options);
+}
+
+async function openStats(page: Page, options: OpenAppOptions): Promise<void> {
+  await openApp(page, { ...options, path: '/stats' });
+  await waitUntilLoaded(page);
+}
+
+async function selectPeriod(page: Page, name: string, marker: RegExp): Promise<void> {
+  await page.getByRole('radio', { name }).click();
+  await expect(page.getByText(marker).first()).toBeVisible();
+}
+
 async function selectTag(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: /^Filter by tag/ }).click();
   await page.getByRole('radio', { name }).click();
@@ -36,14 +56,14 @@ async function scrollToEnd(page: Page): Promise<void> {
 }
 
 test('stats periods', async ({ page }) => {
-  await openApp(page, { ...PREMIUM_HISTORY, path: '/stats' });
-  await expect(page.getByText(/^Most on/)).toBeAttached();
+  await openStats(page, PREMIUM_HISTORY);
   await captureSizes(page, 'stats-week');
   await page.getByRole('button', { name: 'Previous week' }).click();
+  await expect(page.getByText('Mar 16 – Mar 22')).toBeVisible();
   await page.getByRole('button', { name: /^Tuesday, / }).click();
   await captureScreen(page, 'stats-selected-bar');
-  for (const period of ['Day', 'Month', 'All']) {
-    await page.getByRole('radio', { name: period }).click();
+  for (const [period, marker] of Object.entries(PERIOD_MARKERS)) {
+    await selectPeriod(page, period, marker);
     await captureScreen(page, `stats-${period.toLowerCase()}`);
   }
   await scrollToEnd(page);
@@ -51,7 +71,7 @@ test('stats periods', async ({ page }) => {
 });
 
 test('stats filter', async ({ page }) => {
-  await openApp(page, { ...PREMIUM_HISTORY, path: '/stats', tags: [buildTag('Piano')] });
+  await openStats(page, { ...PREMIUM_HISTORY, tags: [buildTag('Piano')] });
   await selectTag(page, 'Thesis');
   await captureScreen(page, 'stats-filtered');
   await selectTag(page, 'Piano');
@@ -61,7 +81,7 @@ test('stats filter', async ({ page }) => {
 });
 
 test('stats for a free user', async ({ page }) => {
-  await openApp(page, { now: NOW, history: 300, path: '/stats' });
+  await openStats(page, { now: NOW, history: 300 });
   await captureSizes(page, 'stats-locked');
   await scrollToEnd(page);
   await captureScreen(page, 'stats-locked-cards');
@@ -73,7 +93,7 @@ test('stats for a free user', async ({ page }) => {
 });
 
 test('stats without data', async ({ page }) => {
-  await openApp(page, { now: NOW, premium: true, path: '/stats' });
+  await openStats(page, { now: NOW, premium: true });
   await captureScreen(page, 'stats-no-data');
   for (const route of ['heatmap', 'insights']) {
     await page.goto(`/${route}`);
@@ -90,17 +110,17 @@ test('stats with little data and stray dates', async ({ page }) => {
     '2099-01-01T09:00Z',
   ];
   const sessions = starts.map((start) => buildSession(start));
-  await openApp(page, { now: NOW, premium: true, path: '/stats', sessions });
+  await openStats(page, { now: NOW, premium: true, sessions });
   await captureScreen(page, 'stats-empty-period');
-  await page.getByRole('radio', { name: 'All' }).click();
+  await selectPeriod(page, 'All', PERIOD_MARKERS.All);
   await captureScreen(page, 'stats-stray-dates');
   await page.getByRole('button', { name: /^Insights/ }).click();
   await captureScreen(page, 'insights-too-little-data');
 });
 
 test('stats over many years', async ({ page }) => {
-  await openApp(page, { ...PREMIUM_HISTORY, history: 12_000, path: '/stats' });
-  await page.getByRole('radio', { name: 'All' }).click();
+  await openStats(page, { ...PREMIUM_HISTORY, history: 12_000 });
+  await selectPeriod(page, 'All', PERIOD_MARKERS.All);
   await captureScreen(page, 'stats-years');
 });
 
@@ -134,6 +154,6 @@ test('insights', async ({ page }) => {
 });
 
 test('stats themes', async ({ page }) => {
-  await openApp(page, { ...PREMIUM_HISTORY, path: '/stats' });
+  await openStats(page, PREMIUM_HISTORY);
   await captureThemes(page, 'stats');
 });

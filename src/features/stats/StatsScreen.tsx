@@ -1,5 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
@@ -7,6 +8,7 @@ import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TabScreen } from '@/shared/components/TabScreen';
+import { useWindowLayout } from '@/shared/components/useWindowLayout';
 import { spacing } from '@/shared/theme';
 
 import { NoFocusState } from './components/NoFocusState';
@@ -30,6 +32,18 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
     retry,
   } = usePeriodStats(selection.period, selection.range, runningFocus);
 
+  const { isShort } = useWindowLayout();
+  // A phone in landscape has width to spare in the header, and no height below it.
+  const periodControl = (
+    <SegmentedControl
+      label={strings.period.label}
+      options={PERIOD_OPTIONS}
+      value={selection.period}
+      onChange={selection.selectPeriod}
+      style={isShort && styles.headerControl}
+    />
+  );
+
   function renderContent(): ReactElement {
     if (isError) return <ErrorState onRetry={retry} />;
     if (!stats) return <LoadingState />;
@@ -38,12 +52,7 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
         gap={spacing.md}
         start={
           <>
-            <SegmentedControl
-              label={strings.period.label}
-              options={PERIOD_OPTIONS}
-              value={selection.period}
-              onChange={selection.selectPeriod}
-            />
+            {!isShort && periodControl}
             {stats.firstStart === null ? (
               <Card>
                 <NoFocusState compact icon={ChartColumn} {...strings.period.firstRun} />
@@ -60,8 +69,21 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
   }
 
   return (
-    <TabScreen title={strings.title} action={<StatsFilterChip />} wide>
+    <TabScreen
+      title={strings.title}
+      action={
+        <>
+          {isShort && periodControl}
+          <StatsFilterChip />
+        </>
+      }
+      wide
+    >
       {renderContent()}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerControl: { width: 290 },
+});

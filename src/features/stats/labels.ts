@@ -23,9 +23,10 @@ import {
 } from './rules/totals';
 import { strings } from './strings';
 
-const HOUR_LABEL_INTERVAL = 6;
 const DAY_LABEL_INTERVAL = 7;
-const MAX_AXIS_LABEL_COUNT = 6;
+const MAX_AXIS_LABEL_COUNT = 7;
+/** A chart of more hours than this has a label every six hours instead of every three. */
+const MAX_DENSE_HOUR_COUNT = 15;
 
 /** The same fact for the eye and for a screen reader. */
 export interface Description {
@@ -86,8 +87,8 @@ interface BarPosition {
   barCount: number;
 }
 
-export function formatBarName({ start }: Bar, { period, unit, index }: BarPosition): string {
-  if (unit === 'hour') return formatHourRange(index);
+export function formatBarName({ start }: Bar, { period, unit }: BarPosition): string {
+  if (unit === 'hour') return formatHourRange(new Date(start).getHours());
   if (period === 'week') return formatWeekday(start);
   if (unit === 'day') return `${formatWeekday(start, 'short')}, ${formatDate(start, 'dayMonth')}`;
   if (start === EARLIEST_TIME) return strings.period.earlier;
@@ -97,16 +98,17 @@ export function formatBarName({ start }: Bar, { period, unit, index }: BarPositi
 /** Undefined for the bars between two labels. */
 export function formatAxisLabel({ start }: Bar, position: BarPosition): string | undefined {
   const { period, unit, index, barCount } = position;
-  if (unit === 'hour') return formatHourAxisLabel(index);
+  if (unit === 'hour') return formatHourAxisLabel(new Date(start).getHours(), barCount);
   if (period === 'week') return formatWeekday(start, 'short');
   if (unit === 'day') return index % DAY_LABEL_INTERVAL === 0 ? formatNumber(index + 1) : undefined;
-  if ((barCount - 1 - index) % Math.ceil(barCount / MAX_AXIS_LABEL_COUNT) !== 0) return undefined;
-  if (start === EARLIEST_TIME) return strings.period.earlier;
+  if (start === EARLIEST_TIME && barCount <= MAX_AXIS_LABEL_COUNT) return strings.period.earlier;
+  const isLabelled = (barCount - 1 - index) % Math.ceil(barCount / MAX_AXIS_LABEL_COUNT) === 0;
+  if (start === EARLIEST_TIME || !isLabelled) return undefined;
   return formatDate(start, unit === 'month' ? 'monthShort' : 'year');
 }
 
-export function formatHourAxisLabel(hour: number): string | undefined {
-  return hour % HOUR_LABEL_INTERVAL === 0 ? formatHour(hour) : undefined;
+export function formatHourAxisLabel(hour: number, hourCount: number): string | undefined {
+  return hour % (hourCount > MAX_DENSE_HOUR_COUNT ? 6 : 3) === 0 ? formatHour(hour) : undefined;
 }
 
 export function formatCellName({ weekday, hour }: HeatmapCell): string {
@@ -117,7 +119,7 @@ export function describeCellFocus({ focusMin, sessionCount }: HeatmapCell): Desc
   const { cellDetail, emptyCell } = strings.heatmap;
   if (sessionCount === 0) return { text: emptyCell, spokenText: emptyCell };
   return {
-    text: cellDetail(formatDuration(focusMin), sessionCount),
+    text: cellDetail(strings.heatmap.minutes(focusMin), sessionCount),
     spokenText: cellDetail(formatSpokenDuration(focusMin), sessionCount),
   };
 }
@@ -140,9 +142,8 @@ export function describeRecommendation(recommendation: Recommendation): {
   if (recommendation.kind === 'droppingTrend') {
     const { focusSec, baselineSec, change } = recommendation.comparison;
     const message = droppingTrend.evidence(
-      describeDuration(focusSec).spokenText,
-      describeDuration(baselineSec).spokenText,
       formatPercent(Math.abs(change ?? 0)),
+      describeDuration(baselineSec - focusSec).spokenText,
     );
     return { title: droppingTrend.title, message };
   }

@@ -1,8 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-
 import type { Database } from '@/shared/database/database';
 import type { Transaction } from '@/shared/database/transaction';
-import type { TimeRange } from '@/shared/time';
+import { DAY_MS, type TimeRange } from '@/shared/time';
 import { yieldToUi } from '@/shared/yieldToUi';
 
 import { addToHeatmapData, type HeatmapData } from './rules/heatmap';
@@ -15,17 +13,17 @@ import {
   type Period,
 } from './rules/periods';
 import type { PeriodData } from './rules/periodSummary';
-import type { DailyFocus } from './rules/streaks';
+import { addToDailyFocus, type DailyFocus } from './rules/streaks';
 import {
   findStartTime,
   listEntries,
-  listGroups,
+  listDurations,
   listIntervals,
-  sumFocusSec,
+  listTagTotals,
 } from './statsRepository';
 
-const CHUNK_DAY_COUNT = 500;
-const CHUNK_SESSION_COUNT = 500;
+const CHUNK_DURATION_MS = 1000 * DAY_MS;
+const CHUNK_SESSION_COUNT = 1000;
 
 /** Leaves out the sessions that start after `today`. */
 export async function readPeriodData(
@@ -44,9 +42,9 @@ export async function readPeriodData(
     start,
     end: Math.min(end, allTime.end),
   }));
-  const groups = await listGroups(tx, elapsedBuckets);
+  const bucketTotals = await listTagTotals(tx, elapsedBuckets);
   const dayEntries = period === 'day' ? await listEntries(tx, range) : [];
-  return { period, range, unit, buckets, groups, dayEntries, firstStart };
+  return { period, range, unit, buckets, bucketTotals, dayEntries, firstStart };
 }
 
 async function readAllTimeBuckets(
@@ -71,11 +69,10 @@ export async function readDailyFocus(
   await readInChunks(database, getAllTimeRange(today), signal, async (tx, remaining) => {
     const start = await findStartTime(tx, remaining);
     if (start === null) return remaining.end;
-    const end = Math.min(addDays(start, CHUNK_DAY_COUNT).getTime(), remaining.end);
-    const days = listDays({ start, end });
-    const totals = await sumFocusSec(tx, days);
-    days.forEach((day, index) => dailyFocus.set(day.start, totals[index]!));
-    return days.at(-1)!.end;
+    const end = Math.min(start + CHUNK_DURATION_MS, remaining.end);
+    const { startTimes, durationsSec } = await listDurations(tx, { start, end });
+    addToDailyFocus(dailyFocus, startTimes, durationsSec);
+    return end;
   });
   return dailyFocus;
 }
@@ -89,9 +86,8 @@ export async function readHeatmapData(
   await readInChunks(database, range, signal, async (tx, remaining) => {
     const lastStart = await findStartTime(tx, remaining, CHUNK_SESSION_COUNT - 1);
     const end = lastStart === null ? remaining.end : lastStart + 1;
-    for (const row of await listIntervals(tx, { ...remaining, end })) {
-      addToHeatmapData(data, row.tagId, row.runningIntervals);
-    }
+    const { tagIds, intervalLists } = await listIntervals(tx, { ...remaining, end });
+    tagIds.forEach((tagId, index) => addToHeatmapData(data, tagId, intervalLists[index]!));
     return end;
   });
   return data;

@@ -1,22 +1,19 @@
-import { and, count, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import {
   buildStartCondition,
   IS_ACTIVE,
   IS_FINISHED_FOCUS,
 } from '@/features/sessions/sessionConditions';
-import { sessions } from '@/shared/database/schema';
+import { sessions, type RunningInterval } from '@/shared/database/schema';
 import type { Transaction } from '@/shared/database/transaction';
 import type { TimeRange } from '@/shared/time';
 
 import type { FocusEntry } from './rules/focusEntry';
-import type { FocusGroup } from './rules/periodSummary';
+import type { TagTotals } from './rules/periodSummary';
 
 // Except for `listActiveStartTimes`, these read finished focus sessions, by their start time.
-
-/** True for a session that starts in the current row of `selectBuckets`. */
-const IS_IN_BUCKET = sql`${sessions.startedAt} >= bucket.value ->> 'start'
-  and ${sessions.startedAt} < bucket.value ->> 'end'`;
+// Long results come back as JSON arrays, which cost a fraction of as many rows.
 
 export async function listActiveStartTimes(tx: Transaction): Promise<number[]> {
   const rows = await tx.orm
@@ -51,50 +48,76 @@ export function listEntries(tx: Transaction, range: TimeRange): Promise<FocusEnt
     .where(buildRangeCondition(range));
 }
 
-export function listIntervals(
+export async function sumFocusSec(tx: Transaction, range: TimeRange): Promise<number> {
+  const row = await tx.orm
+    .select({ focusSec: sql<number>`total(${sessions.actualSec})` })
+    .from(sessions)
+    .where(buildRangeCondition(range))
+    .get();
+  return row?.focusSec ?? 0;
+}
+
+/** Parallel arrays, with one element for each session. */
+export async function listDurations(
   tx: Transaction,
   range: TimeRange,
-): Promise<Pick<FocusEntry, 'tagId' | 'runningIntervals'>[]> {
-  return tx.orm
-    .select({ tagId: sessions.tagId, runningIntervals: sessions.runningIntervals })
+): Promise<{ startTimes: number[]; durationsSec: number[] }> {
+  const [row] = await tx.orm
+    .select({
+      startTimes: aggregateArray<number>(sessions.startedAt),
+      durationsSec: aggregateArray<number>(sessions.actualSec),
+    })
     .from(sessions)
     .where(buildRangeCondition(range));
+  return row!;
 }
 
-/** The focus seconds of each of `buckets`. */
-export async function sumFocusSec(tx: Transaction, buckets: TimeRange[]): Promise<number[]> {
-  const rows = await tx.orm.values<[number]>(sql`
-    select (
-      select total(${sessions.actualSec}) from ${sessions}
-      where ${IS_FINISHED_FOCUS} and ${IS_IN_BUCKET}
-    )
-    from ${selectBuckets(buckets)}
-    order by bucket.key`);
-  return rows.map(([focusSec]) => focusSec);
-}
-
-export function listGroups(tx: Transaction, buckets: TimeRange[]): Promise<FocusGroup[]> {
-  // A cross join fixes the order of the loops: one index range for each bucket.
-  return tx.orm
+/** Parallel arrays, with one element for each session. */
+export async function listIntervals(
+  tx: Transaction,
+  range: TimeRange,
+): Promise<{ tagIds: (string | null)[]; intervalLists: RunningInterval[][] }> {
+  const [row] = await tx.orm
     .select({
-      bucketIndex: sql<number>`bucket.key`,
-      tagId: sessions.tagId,
-      focusSec: sql<number>`sum(${sessions.actualSec})`,
-      sessionCount: count(),
-      completedCount: sql<number>`sum(${sessions.status} = 'completed')`,
-      abandonedCount: sql<number>`sum(${sessions.status} = 'abandoned')`,
+      tagIds: aggregateArray<string | null>(sessions.tagId),
+      intervalLists: aggregateArray<RunningInterval[]>(sql`json(${sessions.runningIntervals})`),
     })
-    .from(selectBuckets(buckets))
-    .crossJoin(sessions)
-    .where(and(IS_FINISHED_FOCUS, IS_IN_BUCKET))
-    .groupBy(sql`bucket.key`, sessions.tagId);
+    .from(sessions)
+    .where(buildRangeCondition(range));
+  return row!;
+}
+
+/**
+ * For each of `buckets`, the totals of each stored tag id. The boundaries are a parameter because
+ * SQLite does not know the device's time zone rules.
+ */
+export async function listTagTotals(tx: Transaction, buckets: TimeRange[]): Promise<TagTotals[][]> {
+  const rows = await tx.orm.values<[string]>(sql`
+    select (
+      select json_group_array(json(totals)) from (
+        select json_object(
+          'tagId', ${sessions.tagId},
+          'focusSec', sum(${sessions.actualSec}),
+          'sessionCount', count(*),
+          'completedCount', sum(${sessions.status} = 'completed'),
+          'abandonedCount', sum(${sessions.status} = 'abandoned')
+        ) as totals
+        from ${sessions}
+        where ${IS_FINISHED_FOCUS}
+          and ${sessions.startedAt} >= bucket.value ->> 'start'
+          and ${sessions.startedAt} < bucket.value ->> 'end'
+        group by ${sessions.tagId}
+      )
+    )
+    from json_each(${JSON.stringify(buckets)}) as bucket
+    order by bucket.key`);
+  return rows.map(([json]) => JSON.parse(json) as TagTotals[]);
+}
+
+function aggregateArray<Element>(value: SQLWrapper): SQL<Element[]> {
+  return sql`json_group_array(${value})`.mapWith((json: string) => JSON.parse(json) as Element[]);
 }
 
 function buildRangeCondition(range: TimeRange): SQL | undefined {
   return and(IS_FINISHED_FOCUS, buildStartCondition(range));
-}
-
-/** Passes local calendar boundaries to SQLite, which does not know the device's time zone rules. */
-function selectBuckets(buckets: TimeRange[]): SQL {
-  return sql`json_each(${JSON.stringify(buckets)}) as bucket`;
 }

@@ -1,4 +1,4 @@
-import { formatCount } from '@/shared/format/number';
+import { formatCount, formatNumber } from '@/shared/format/number';
 
 import type { HeatmapSpan } from './rules/heatmap';
 import { MIN_BEST_HOUR_SESSION_COUNT, RATE_DAY_COUNT, TREND_WEEK_COUNT } from './rules/insights';
@@ -60,7 +60,7 @@ export const strings = {
   },
   comparison: {
     current: 'last week',
-    past: 'the week before',
+    past: 'prior week',
     change: (percent: string, baseline: string): string => `${percent} on ${baseline}`,
     up: (percent: string, baseline: string): string => `Up ${percent} on ${baseline}`,
     down: (percent: string, baseline: string): string => `Down ${percent} on ${baseline}`,
@@ -90,7 +90,7 @@ export const strings = {
     gridLabel: 'Focus by weekday and hour',
     less: 'Less',
     more: 'More',
-    peakLabel: 'Your peak',
+    minutes: (count: number): string => `${formatNumber(count)} min`,
     cellDetail: (duration: string, count: number): string =>
       `${duration} across ${formatCount(count, 'session')}`,
     emptyCell: 'No focus in this hour',
@@ -101,7 +101,7 @@ export const strings = {
   },
   emptyFilter: {
     title: 'No sessions match',
-    message: 'There is no focus time for this tag filter here.',
+    message: 'Choose another tag, or look at all your sessions.',
   },
   insights: {
     title: 'Insights',
@@ -113,9 +113,10 @@ export const strings = {
       message: `They come from your last ${TREND_WEEK_COUNT} weeks of focus.`,
     },
     trend: {
-      title: 'This week',
+      title: 'Weekly trend',
       detail: `Last ${TREND_WEEK_COUNT} weeks`,
-      baseline: (duration: string): string => `${duration} by this time last week`,
+      baseline: (duration: string): string =>
+        `This week, against ${duration} at this point last week`,
     },
     hours: {
       title: 'Completion by hour',
@@ -131,7 +132,7 @@ export const strings = {
     title: 'For you',
     tooLittleData: {
       title: 'Still learning your rhythm',
-      message: `Advice appears once you’ve finished ${MIN_BEST_HOUR_SESSION_COUNT} sessions that start in the same hour of the day.`,
+      message: `Log ${MIN_BEST_HOUR_SESSION_COUNT} sessions at the same time of day to find your best hour.`,
     },
     bestHour: {
       title: (hour: string): string => `Plan hard work for ${hour}`,
@@ -140,8 +141,8 @@ export const strings = {
     },
     droppingTrend: {
       title: 'Pick the pace back up',
-      evidence: (duration: string, baseline: string, percent: string): string =>
-        `${duration} so far this week is ${percent} less than the ${baseline} you had by this time last week. One session is a good start.`,
+      evidence: (percent: string, gap: string): string =>
+        `You’re ${percent} behind this time last week, a gap of ${gap}. One session is a good start.`,
     },
     shorterSessions: {
       title: (minutes: number): string => `Try ${minutes}-minute sessions`,

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/shared/components/Text';
+import { useWindowLayout } from '@/shared/components/useWindowLayout';
 import { playHaptic } from '@/shared/haptics';
 import { clamp } from '@/shared/limits';
 import { applyOpacity, mixColors, spacing, useTheme, type Tone } from '@/shared/theme';
@@ -15,8 +16,8 @@ import { findSlotIndex } from './findSlotIndex';
 import { useMeasuredSize } from './useMeasuredSize';
 
 const HEIGHT_LIMIT = { min: 84, max: 240 };
-/** The window height that the rest of a chart's screen takes before the chart grows. */
-const RESERVED_HEIGHT = 500;
+/** The share of the window's height. A wide window has a column for the chart to fill. */
+const HEIGHT_RATIO = { oneColumn: 0.165, twoColumn: 0.24 };
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_RATIO = 0.7;
@@ -45,7 +46,8 @@ interface BarChartProps {
 export function BarChart(props: BarChartProps): ReactElement {
   const { bars, selectedIndex, onSelect, guide, tone = 'focus', emptyMessage } = props;
   const { colors, tones, isDark } = useTheme();
-  const height = clamp((useWindowDimensions().height - RESERVED_HEIGHT) * 0.4, HEIGHT_LIMIT);
+  const heightRatio = HEIGHT_RATIO[useWindowLayout().isTwoColumn ? 'twoColumn' : 'oneColumn'];
+  const height = clamp(Math.round(useWindowDimensions().height * heightRatio), HEIGHT_LIMIT);
   const [{ width }, handleLayout] = useMeasuredSize();
   const isEmpty = bars.every((bar) => bar.value === null);
   const maxValue = Math.max(...bars.map((bar) => bar.value ?? 0), guide?.value ?? 0) || 1;

@@ -15,7 +15,7 @@ interface HeadlineProps {
 
 export function Headline({ value, badge, caption }: HeadlineProps): ReactElement {
   return (
-    <View>
+    <View style={styles.headline}>
       <View style={styles.value}>
         <Text variant="display" aria-label={value.spokenText}>
           {value.text}
@@ -36,5 +36,6 @@ export function Headline({ value, badge, caption }: HeadlineProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  headline: { gap: 2 },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,14 +28,8 @@ export function HeatmapDetail({ cells, peakIndex }: HeatmapDetailProps): ReactEl
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const selectedIndex = chosenIndex ?? peakIndex;
   const cell = cells[selectedIndex]!;
-  const isPeak = selectedIndex === peakIndex;
-  const detail = describeCellFocus(cell).text;
   const summary = (
-    <IconSummary
-      icon={isPeak ? Flame : Clock}
-      title={formatCellName(cell)}
-      message={isPeak ? `${detail} · ${strings.heatmap.peakLabel}` : detail}
-    />
+    <IconSummary icon={Clock} title={formatCellName(cell)} message={describeCellFocus(cell).text} />
   );
 
   return (

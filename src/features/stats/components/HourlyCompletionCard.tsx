@@ -8,6 +8,7 @@ import { spacing } from '@/shared/theme';
 
 import { BarChart } from '../charts/BarChart';
 import { formatCompletionRate, formatHourAxisLabel, formatHourRange } from '../labels';
+import { listChartHours } from '../rules/hourSlices';
 import type { Insights } from '../rules/insights';
 import { countFinished, findPeakIndex, getCompletionRate, type FocusTotals } from '../rules/totals';
 import { strings } from '../strings';
@@ -21,11 +22,14 @@ export function HourlyCompletionCard({ hours, recentTotals, bestHour }: Insights
   const selectedHour = hasSessions
     ? (chosenHour ?? bestHour ?? findPeakIndex(hours.map(countFinished)))
     : null;
-  const bars = hours.map((totals, hour) => {
+  const chartHours = listChartHours(hours.map(countFinished));
+  const selectedIndex = chartHours.findIndex((hour) => hour === selectedHour);
+  const bars = chartHours.map((hour) => {
+    const totals = hours[hour]!;
     const parts = [formatHourRange(hour), ...describeRate(totals)];
     return {
       value: getCompletionRate(totals),
-      axisLabel: formatHourAxisLabel(hour),
+      axisLabel: formatHourAxisLabel(hour, chartHours.length),
       text: parts.join(' · '),
       spokenText: parts.join(', '),
     };
@@ -43,16 +47,16 @@ export function HourlyCompletionCard({ hours, recentTotals, bestHour }: Insights
       <BarChart
         bars={bars}
         tone="break"
-        selectedIndex={selectedHour}
-        onSelect={setChosenHour}
+        selectedIndex={selectedIndex}
+        onSelect={(index) => setChosenHour(chartHours[index]!)}
         guide={
           hasSessions ? { value: 1, text: fullRate, spokenText: text.scale(fullRate) } : undefined
         }
         emptyMessage={text.empty}
       />
-      {selectedHour !== null && (
+      {hasSessions && (
         <Text aria-hidden variant="footnote" weight="semibold" align="center">
-          {bars[selectedHour]?.text}
+          {bars[selectedIndex]?.text}
         </Text>
       )}
     </Card>

@@ -41,7 +41,7 @@ export function PeriodCard({ selection, stats, runningFocus }: PeriodCardProps):
   const settings = useSettings();
   const isPremium = usePremium();
   const { isFiltered } = useStatsFilter();
-  const { period, range, unit, totals, firstStart } = stats;
+  const { period, range, unit, totals } = stats;
 
   const chartKey = `${period}:${range.start}:${stats.bars.length}`;
   const [chosenBar, setChosenBar] = useState({ chartKey: '', index: 0 });
@@ -66,10 +66,7 @@ export function PeriodCard({ selection, stats, runningFocus }: PeriodCardProps):
 
   return (
     <Card style={styles.card}>
-      <PeriodNavigator
-        selection={selection}
-        hasEarlierSessions={firstStart !== null && firstStart < selection.range.start}
-      />
+      <PeriodNavigator selection={selection} stats={stats} />
       <Headline
         value={{ ...total, spokenText: strings.period.total(total.spokenText) }}
         badge={

@@ -11,20 +11,20 @@ import { useToday } from '@/shared/hooks/useToday';
 import { layout, spacing, useTheme } from '@/shared/theme';
 
 import type { PeriodSelection } from '../hooks/usePeriodSelection';
+import type { PeriodStats } from '../hooks/usePeriodStats';
 import { formatPeriodTitle } from '../labels';
 import { strings } from '../strings';
 
 interface PeriodNavigatorProps {
   selection: PeriodSelection;
-  hasEarlierSessions: boolean;
+  /** The title follows these figures, which lag behind `selection` while a period loads. */
+  stats: PeriodStats;
 }
 
-export function PeriodNavigator({
-  selection,
-  hasEarlierSessions,
-}: PeriodNavigatorProps): ReactElement {
+export function PeriodNavigator({ selection, stats }: PeriodNavigatorProps): ReactElement {
   const { colors } = useTheme();
-  const { period, range, isCurrent } = selection;
+  const { period, range, firstStart } = stats;
+  const { isCurrent } = selection;
   const title = (
     <Text weight="semibold" align="center" style={styles.titleText}>
       {formatPeriodTitle(period, range, useToday())}
@@ -38,7 +38,7 @@ export function PeriodNavigator({
           icon={ChevronLeft}
           variant="plain"
           label={strings.period.previous(period)}
-          disabled={!hasEarlierSessions}
+          disabled={firstStart === null || firstStart >= selection.range.start}
           onPress={selection.showPrevious}
         />
       )}
@@ -71,9 +71,7 @@ const styles = StyleSheet.create({
   navigator: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: -spacing.md,
-    marginBottom: -spacing.md,
-    marginHorizontal: -spacing.md,
+    margin: -spacing.md,
   },
   title: {
     flex: 1,

@@ -20,6 +20,9 @@ import { CardHeader } from './CardHeader';
 import { IconSummary } from './IconSummary';
 import { RECOMMENDATION_ICONS } from './recommendationIcons';
 
+/** Recommendations share a row where each gets this width. */
+const MIN_ITEM_WIDTH = 300;
+
 export function RecommendationList({
   recommendations,
 }: {
@@ -28,22 +31,27 @@ export function RecommendationList({
   return (
     <Card style={styles.card}>
       <CardHeader title={strings.recommendations.title} />
-      {recommendations.map((recommendation) => (
-        <IconSummary
-          key={recommendation.kind}
-          icon={RECOMMENDATION_ICONS[recommendation.kind]}
-          {...describeRecommendation(recommendation)}
-        >
-          {recommendation.kind === 'shorterSessions' && (
-            <View style={styles.action}>
-              <ApplyFocusLength suggestedMin={recommendation.suggestedMin} />
-            </View>
-          )}
-        </IconSummary>
-      ))}
-      {recommendations.length === 0 && (
-        <IconSummary icon={Sprout} {...strings.recommendations.tooLittleData} />
-      )}
+      <View style={styles.list}>
+        {recommendations.map((recommendation) => (
+          <View key={recommendation.kind} style={styles.item}>
+            <IconSummary
+              icon={RECOMMENDATION_ICONS[recommendation.kind]}
+              {...describeRecommendation(recommendation)}
+            >
+              {recommendation.kind === 'shorterSessions' && (
+                <View style={styles.action}>
+                  <ApplyFocusLength suggestedMin={recommendation.suggestedMin} />
+                </View>
+              )}
+            </IconSummary>
+          </View>
+        ))}
+        {recommendations.length === 0 && (
+          <View style={styles.item}>
+            <IconSummary icon={Sprout} {...strings.recommendations.tooLittleData} />
+          </View>
+        )}
+      </View>
     </Card>
   );
 }
@@ -75,6 +83,8 @@ function ApplyFocusLength({ suggestedMin }: { suggestedMin: number }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: spacing.md },
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, rowGap: spacing.lg },
+  item: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_ITEM_WIDTH },
   action: { alignItems: 'flex-start', marginTop: spacing.sm },
 });

@@ -34,10 +34,13 @@ export function useWeekComparison(
   runningFocus: RunningFocus | null,
 ): WeekComparison | undefined {
   const now = useCurrentMinute();
-  const previousWeek = getWeekRange(week.start - 1, useWeekStart());
-  const { data } = useFilteredEntries({ start: previousWeek.start, end: week.end }, runningFocus);
-  if (data?.start !== previousWeek.start) return undefined;
-  return compareWeeks(data.entries, [previousWeek, week], now);
+  const weekStart = useWeekStart();
+  const { start } = getWeekRange(week.start - 1, weekStart);
+  const { data } = useFilteredEntries({ start, end: week.end }, runningFocus);
+  if (!data) return undefined;
+  // While another week loads, `data` still covers the earlier pair of weeks.
+  const previousWeek = getWeekRange(data.start, weekStart);
+  return compareWeeks(data.entries, [previousWeek, getWeekRange(previousWeek.end, weekStart)], now);
 }
 
 /** Reads `range` up to the end of today. `start` identifies the range that `entries` came from. */

@@ -10,11 +10,11 @@ export function useTodayFocusSec(runningFocus: RunningFocus | null): number | un
   const range = getDayRange(useToday());
   const query = useStatsQuery({
     queryKey: ['today', range.start],
-    read: (database) => database.read((tx) => sumFocusSec(tx, [range])),
+    read: (database) => database.read((tx) => sumFocusSec(tx, range)),
     runningFocus,
     isVisible: true,
   });
-  const storedSec = query.data?.[0];
+  const storedSec = query.data;
   if (storedSec === undefined) return undefined;
   const running = query.runningFocus;
   return storedSec + (running && isInRange(running.startedAt, range) ? running.elapsedSec : 0);

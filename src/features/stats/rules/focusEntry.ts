@@ -21,6 +21,6 @@ export function selectEntries(
   return entries.filter((entry) => matchesTag(entry.tagId));
 }
 
-export function toRunningEntry({ elapsedSec, ...fields }: RunningFocus): FocusEntry {
+function toRunningEntry({ elapsedSec, ...fields }: RunningFocus): FocusEntry {
   return { ...fields, status: 'running', plannedMin: 0, actualSec: elapsedSec };
 }

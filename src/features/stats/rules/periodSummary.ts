@@ -6,14 +6,13 @@ import { resolveTag, type TagLookup } from '@/features/tags/tagLookup';
 import { MINUTE_SEC, SECOND_MS, type TimeRange } from '@/shared/time';
 
 import type { RunningFocus } from '../runningFocus';
-import { selectEntries, toRunningEntry, type FocusEntry, type TagPredicate } from './focusEntry';
-import { HOURS_PER_DAY, splitByHour } from './hourSlices';
+import { selectEntries, type FocusEntry, type TagPredicate } from './focusEntry';
+import { HOURS_PER_DAY, listChartHours, splitByHour } from './hourSlices';
 import { isInRange, type BucketUnit, type Period } from './periods';
 import { findPeakIndex, sumTotals, toTotals, type FocusTotals } from './totals';
 
-/** The sessions of one bucket that have one stored tag id. */
-export interface FocusGroup extends FocusTotals {
-  bucketIndex: number;
+/** The totals of the sessions that have one stored tag id. */
+export interface TagTotals extends FocusTotals {
   tagId: string | null;
 }
 
@@ -24,7 +23,8 @@ export interface PeriodData {
   unit: BucketUnit;
   /** A Day has one bucket, and its hourly bars come from `dayEntries`. */
   buckets: TimeRange[];
-  groups: FocusGroup[];
+  /** One list for each of `buckets`. */
+  bucketTotals: TagTotals[][];
   dayEntries: FocusEntry[];
   /** The start of the oldest finished session of any period. */
   firstStart: number | null;
@@ -56,24 +56,19 @@ interface SummaryOptions {
 }
 
 export function summarizePeriod(data: PeriodData, options: SummaryOptions): PeriodSummary {
-  const { matchesTag, lookup } = options;
-  const startedAt = options.runningFocus?.startedAt;
-  const bucketIndex = data.buckets.findIndex(
-    (bucket) => startedAt !== undefined && isInRange(startedAt, bucket),
-  );
-  const running = bucketIndex >= 0 ? options.runningFocus : null;
-  const runningGroups = running
-    ? [{ ...toTotals(toRunningEntry(running)), bucketIndex, tagId: running.tagId }]
-    : [];
-  const groups = [...data.groups, ...runningGroups].filter((group) => matchesTag(group.tagId));
-  return {
-    totals: sumTotals(groups),
-    bars:
-      data.unit === 'hour'
-        ? buildHourBars(selectEntries(data.dayEntries, running, matchesTag), data.range)
-        : buildBucketBars(groups, data.buckets),
-    tagShares: buildTagShares(groups, lookup),
-  };
+  const { runningFocus, matchesTag, lookup } = options;
+  const bucketTotals = data.buckets.map((bucket, index) => {
+    const running = selectEntries([], runningFocus, matchesTag)
+      .filter((entry) => isInRange(entry.startedAt, bucket))
+      .map((entry) => ({ ...toTotals(entry), tagId: entry.tagId }));
+    return [...data.bucketTotals[index]!.filter(({ tagId }) => matchesTag(tagId)), ...running];
+  });
+  const bars =
+    data.unit === 'hour'
+      ? buildHourBars(selectEntries(data.dayEntries, runningFocus, matchesTag), data.range)
+      : data.buckets.map(({ start }, index) => ({ start, ...sumTotals(bucketTotals[index]!) }));
+  const tagTotals = bucketTotals.flat();
+  return { totals: sumTotals(tagTotals), bars, tagShares: buildTagShares(tagTotals, lookup) };
 }
 
 /** Today's bar in a chart of days, once it has a session; otherwise the tallest bar. */
@@ -88,23 +83,13 @@ export function countMetDays(dayBars: Bar[], goals: GoalSettings): number {
     .length;
 }
 
-function buildBucketBars(groups: FocusGroup[], buckets: TimeRange[]): Bar[] {
-  const bars = buckets.map(({ start }) => ({ start, focusSec: 0, sessionCount: 0 }));
-  for (const group of groups) {
-    const bar = bars[group.bucketIndex]!;
-    bar.focusSec += group.focusSec;
-    bar.sessionCount += group.sessionCount;
-  }
-  return bars;
-}
-
 /** Time after midnight belongs to the start day, so it joins the session's first hour. */
 function buildHourBars(entries: FocusEntry[], day: TimeRange): Bar[] {
   const hours = Array.from({ length: HOURS_PER_DAY }, () => ({
     focusMs: 0,
     entries: new Set<FocusEntry>(),
   }));
-  for (const entry of entries) {
+  for (const entry of entries.filter(({ startedAt }) => isInRange(startedAt, day))) {
     for (const { start, durationMs } of splitByHour(entry.runningIntervals)) {
       const creditedTime = isInRange(start.getTime(), day) ? start : new Date(entry.startedAt);
       const hour = hours[creditedTime.getHours()]!;
@@ -112,18 +97,21 @@ function buildHourBars(entries: FocusEntry[], day: TimeRange): Bar[] {
       hour.entries.add(entry);
     }
   }
-  return hours.map((hour, index) => ({
-    start: setHours(day.start, index).getTime(),
-    focusSec: hour.focusMs / SECOND_MS,
-    sessionCount: hour.entries.size,
-  }));
+  return listChartHours(hours.map((hour) => hour.entries.size))
+    .map((hour) => ({ hour, start: setHours(day.start, hour) }))
+    .filter(({ hour, start }) => start.getHours() === hour) // A clock change can skip an hour.
+    .map(({ hour, start }) => ({
+      start: start.getTime(),
+      focusSec: hours[hour]!.focusMs / SECOND_MS,
+      sessionCount: hours[hour]!.entries.size,
+    }));
 }
 
-function buildTagShares(groups: FocusGroup[], lookup: TagLookup): TagShare[] {
+function buildTagShares(tagTotals: TagTotals[], lookup: TagLookup): TagShare[] {
   const shareByTagId = new Map<string | undefined, TagShare>();
-  for (const group of groups) {
-    const tag = resolveTag(lookup, group.tagId);
-    const focusSec = (shareByTagId.get(tag?.id)?.focusSec ?? 0) + group.focusSec;
+  for (const totals of tagTotals) {
+    const tag = resolveTag(lookup, totals.tagId);
+    const focusSec = (shareByTagId.get(tag?.id)?.focusSec ?? 0) + totals.focusSec;
     if (focusSec > 0) shareByTagId.set(tag?.id, { tag, focusSec });
   }
   return [...shareByTagId.values()].sort(

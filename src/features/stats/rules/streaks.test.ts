@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { readSettings, updateSettings } from '@/features/preferences/settingsRepository';
 import { createManualClock, createTestDatabase } from '@test/database';
 import { buildSession, insertSessions } from '@test/factories';
+import { buildRunningFocus } from '@test/stats';
 import { setTimeZone } from '@test/timeZone';
 
 import { readDailyFocus } from '../statsReaders';
@@ -17,11 +18,6 @@ async function readStreaks(now, sessions, { runningFocus = null, newGoalMin } = 
   const today = startOfDay(new Date(now)).getTime();
   const dailyFocus = await readDailyFocus(database, today);
   return calculateStreaks(dailyFocus, runningFocus, await database.read(readSettings), today);
-}
-
-function buildRunningFocus(start, minutes) {
-  const { startedAt, actualSec, runningIntervals } = buildSession(start, minutes);
-  return { startedAt, elapsedSec: actualSec, runningIntervals, tagId: null };
 }
 
 test('an empty history has no streak', async () => {

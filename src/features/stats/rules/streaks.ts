@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { getRequiredGoalMin, type GoalSettings } from '@/features/preferences/goalHistory';
-import { DAY_MS, MINUTE_SEC } from '@/shared/time';
+import { DAY_MS, HOUR_MS, MINUTE_SEC } from '@/shared/time';
 
 import type { RunningFocus } from '../runningFocus';
 
@@ -15,6 +15,24 @@ export interface Streaks {
 
 /** Separates consecutive days, 23 to 25 hours apart, from days with another between them. */
 const MAX_CONSECUTIVE_GAP_MS = 1.5 * DAY_MS;
+/** Safely below the length of any day, including one that a clock change shortens. */
+const MIN_DAY_LENGTH_MS = 20 * HOUR_MS;
+
+/** Adds sessions given as parallel arrays. In start order, most share the previous one's day. */
+export function addToDailyFocus(
+  dailyFocus: DailyFocus,
+  startTimes: number[],
+  durationsSec: number[],
+): void {
+  let day = Infinity;
+  for (let index = 0; index < startTimes.length; index += 1) {
+    const startedAt = startTimes[index]!;
+    if (startedAt < day || startedAt >= day + MIN_DAY_LENGTH_MS) {
+      day = startOfDay(startedAt).getTime();
+    }
+    dailyFocus.set(day, (dailyFocus.get(day) ?? 0) + durationsSec[index]!);
+  }
+}
 
 export function calculateStreaks(
   dailyFocus: DailyFocus,
@@ -35,8 +53,9 @@ export function calculateStreaks(
 
 function addRunningFocus(dailyFocus: DailyFocus, runningFocus: RunningFocus | null): DailyFocus {
   if (!runningFocus) return dailyFocus;
-  const day = startOfDay(runningFocus.startedAt).getTime();
-  return new Map(dailyFocus).set(day, (dailyFocus.get(day) ?? 0) + runningFocus.elapsedSec);
+  const combined = new Map(dailyFocus);
+  addToDailyFocus(combined, [runningFocus.startedAt], [runningFocus.elapsedSec]);
+  return combined;
 }
 
 function listMetDays(dailyFocus: DailyFocus, goals: GoalSettings, today: number): number[] {
