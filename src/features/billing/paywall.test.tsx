@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services';
 import { settle, suspendApp } from '@test/time';
 
 import { createSubscription, TEST_PLANS } from '../../../dev/fakeBilling';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
 
 async function renderPaywall(billingState = {}) {
   const services = createTestServices();

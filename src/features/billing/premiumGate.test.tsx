@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { THEMES } from '@/shared/theme/themes';
 import { DAY_MS } from '@/shared/time';
+import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, suspendApp } from '@test/time';
 
 import { createSubscription, expireSubscription, TEST_PLANS } from '../../../dev/fakeBilling';
 
-test.each(['/tags', '/theme'])(
+test.each(['/heatmap', '/insights', '/tags', '/export', '/theme', '/sync'])(
   'a deep link to %s shows a free user the locked screen, not the paywall',
   async (initialUrl) => {
     const { getPathname } = await renderApp({ initialUrl });
@@ -18,10 +19,7 @@ test.each(['/tags', '/theme'])(
 
 test('a purchase from the locked screen returns to the unlocked feature', async () => {
   await renderApp({ initialUrl: '/theme' });
-  for (const name of ['See Premium', /Buy/, 'Done']) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await settle();
-  }
+  for (const name of ['See Premium', /Buy/, 'Done']) await pressButton(name);
   expect(screen.getByRole('radio', { name: 'Sepia' })).toBeOnTheScreen();
 });
 

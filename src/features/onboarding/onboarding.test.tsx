@@ -1,17 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/features/preferences/settingsRepository';
+import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services';
-import { settle } from '@test/time';
 
 const CARD_BUTTONS = ['Continue', 'Continue', 'Continue'];
 
 async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await settle();
-  }
+  for (const name of names) await pressButton(name);
 }
 
 async function renderFirstLaunch() {

@@ -8,6 +8,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { usePremium } from '@/features/billing/usePremium';
+import { useSyncStatusLabel } from '@/features/sync/useSync';
 import { useTags } from '@/features/tags/useTags';
 import { IconTile } from '@/shared/components/IconTile';
 import { Row } from '@/shared/components/Row';
@@ -17,9 +18,10 @@ import { formatNumber } from '@/shared/format/number';
 import { strings } from './strings';
 import { useThemeName } from './useThemeName';
 
-export function PremiumSection({ syncStatus }: { syncStatus?: string }): ReactElement {
+export function PremiumSection(): ReactElement {
   const isPremium = usePremium();
   const themeName = useThemeName();
+  const syncStatus = useSyncStatusLabel();
   const tagCount = useTags().length;
 
   const openPaywall = (): void => router.navigate('/paywall');

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/features/preferences/settingsRepository';
+import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
+import { renderSignedIn } from '@test/syncScreens';
+import { TestServer } from '@test/syncServer';
 import { advanceTime, settle } from '@test/time';
 
 const renderSettings = (options = {}) => renderApp({ initialUrl: '/settings', ...options });
@@ -9,11 +12,6 @@ const renderSettings = (options = {}) => renderApp({ initialUrl: '/settings', ..
 async function enterValue(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'blur');
-  await settle();
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
   await settle();
 }
 
@@ -115,4 +113,12 @@ test('a premium user’s theme choice shows in Settings on return', async () => 
   await pressControl('radio', 'Forest');
   await pressControl('button', 'Back');
   expect(screen.getByRole('button', { name: 'Theme, Forest' })).toBeOnTheScreen();
+});
+
+test('a signed-in user without premium still has the Account row', async () => {
+  const server = new TestServer();
+  server.account.entitlement = { premium: false, productId: null, expiresAt: null };
+  await renderSignedIn(server, { initialUrl: '/settings' });
+  expect(screen.getByRole('button', { name: 'Sync, Premium' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Account/ })).toBeOnTheScreen();
 });

@@ -1,5 +1,19 @@
-import { Suspense, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Suspense,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +28,8 @@ export function OverlayBackground({ children }: { children: ReactNode }): ReactE
   const styles = useStyles();
   const isCovered = useOverlayStore((state) => state.openCount > 0);
   return (
-    <View aria-hidden={isCovered} style={styles.fill}>
+    // Not collapsable, or each change of `aria-hidden` would remount the native views under it.
+    <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
       {children}
     </View>
   );
@@ -34,6 +49,9 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
     onDismiss();
     return true;
   });
+
+  // `KeyboardAvoidingView` does not avoid a keyboard that opened before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());

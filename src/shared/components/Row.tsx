@@ -1,8 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { iconSize, useTheme } from '@/shared/theme';
 
 import { PremiumBadge } from './PremiumBadge';
 import { RowContent, type RowContentProps } from './RowContent';
@@ -15,7 +12,6 @@ interface RowProps extends RowContentProps {
   onPress?(): unknown;
   /** Replaces `value` with the Premium label. */
   locked?: boolean;
-  chevron?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 }
@@ -30,21 +26,22 @@ export function Row({
   trailing,
   ...contentProps
 }: RowProps): ReactElement {
-  const { colors } = useTheme();
   const content = (
     <RowContent
       {...contentProps}
+      chevron={chevron}
       trailing={
-        <>
-          {locked && <PremiumBadge />}
-          {!locked && value && (
-            <Text color="textSecondary" style={styles.value}>
-              {value}
-            </Text>
-          )}
-          {trailing}
-          {chevron && <ChevronRight size={iconSize.sm} color={colors.textSecondary} />}
-        </>
+        (locked || value || trailing) && (
+          <>
+            {locked && <PremiumBadge />}
+            {!locked && value && (
+              <Text color="textSecondary" style={styles.value}>
+                {value}
+              </Text>
+            )}
+            {trailing}
+          </>
+        )
       }
     />
   );

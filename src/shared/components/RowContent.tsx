@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,6 +13,7 @@ export interface RowContentProps {
   icon?: IconComponent;
   leading?: ReactNode;
   trailing?: ReactNode;
+  chevron?: boolean;
   destructive?: boolean;
   subtitleColor?: 'textSecondary' | 'focusAccent' | 'error';
 }
@@ -27,6 +29,7 @@ export function RowContent({
   trailing,
   destructive,
   subtitleColor = 'textSecondary',
+  chevron,
 }: RowContentProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -50,6 +53,7 @@ export function RowContent({
         </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
+      {chevron && <ChevronRight size={iconSize.sm} color={colors.textSecondary} />}
     </View>
   );
 }

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import * as settingsRepository from '@/features/preferences/settingsRepository';
 import * as tagRepository from '@/features/tags/tagRepository';
 import { showToast } from '@/shared/components/toast';
+import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services';
-import { advanceTime, settle } from '@test/time';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
+import { advanceTime } from '@test/time';
 
 afterEach(() => jest.restoreAllMocks());
 
