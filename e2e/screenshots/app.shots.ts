@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { openApp, setDevSettings } from '../support/app';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureSizes } from '../support/screenshots';
 
 test('database failure', async ({ page }) => {
   await openApp(page, { devSettings: { failDatabaseOpen: true } });
@@ -18,4 +18,14 @@ test('write failure', async ({ page }) => {
 test('unknown link', async ({ page }) => {
   await openApp(page, { path: '/unknown' });
   await captureScreen(page, 'app-unknown-link');
+});
+
+test('toast above the mini timer', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Start' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await captureScreen(page, 'app-toast');
+  await page.getByText(/^Marzano( [\d.]+)?$/).scrollIntoViewIfNeeded();
+  await captureSizes(page, 'app-mini-timer');
 });

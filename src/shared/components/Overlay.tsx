@@ -2,6 +2,7 @@ import {
   Suspense,
   useEffect,
   useEffectEvent,
+  useId,
   useLayoutEffect,
   type ReactElement,
   type ReactNode,
@@ -21,12 +22,13 @@ import { create } from 'zustand';
 
 import { createStyles, durationMs, spacing } from '@/shared/theme';
 
-const useOverlayStore = create(() => ({ openCount: 0 }));
+/** The open overlays, from bottom to top. */
+const useOverlayStore = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Hides `children` from screen readers while a sheet or dialog covers them. */
 export function OverlayBackground({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const isCovered = useOverlayStore((state) => state.openCount > 0);
+  const isCovered = useOverlayStore((state) => state.ids.length > 0);
   return (
     // Not collapsable, or each change of `aria-hidden` would remount the native views under it.
     <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
@@ -45,6 +47,8 @@ interface OverlayProps {
 export function Overlay({ alignment, onDismiss, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const id = useId();
+  const isCovered = useOverlayStore(({ ids }) => ids.slice(0, -1).includes(id));
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
     return true;
@@ -55,16 +59,22 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+    useOverlayStore.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => {
       subscription.remove();
-      useOverlayStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+      useOverlayStore.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
     };
-  }, []);
+  }, [id]);
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={styles.fill}>
+      <View
+        collapsable={false}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onDismiss}
+        style={styles.fill}
+      >
         <Animated.View entering={FadeIn.duration(durationMs.fast)} style={styles.scrim}>
           <Pressable aria-hidden onPress={onDismiss} style={styles.fill} />
         </Animated.View>

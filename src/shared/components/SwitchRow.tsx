@@ -38,7 +38,7 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
         {...contentProps}
         trailing={
           <View style={[styles.track, value && styles.trackOn]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
+            <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbStyle]} />
           </View>
         }
       />
@@ -62,4 +62,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: '#FFFFFF',
     boxShadow: shadows.raised,
   },
+  thumbOn: { backgroundColor: colors.onAccent },
 }));
