@@ -1,4 +1,5 @@
 // Runs the three-device sync simulation. Schedule N of a run has the seed `--seed` + N.
+import { setImmediate } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { createSimulator } from '@test/simulation/simulation';
@@ -35,6 +36,8 @@ async function runSchedules(firstSeed: number, scheduleCount: number): Promise<v
       countByInvariant[invariant] = (countByInvariant[invariant] ?? 0) + 1;
     }
     if (violations.length > 0) failureCount += 1;
+    // A schedule runs on microtasks alone, which would keep Ctrl+C from being handled.
+    await setImmediate();
   }
   console.log(`${failureCount} of ${scheduleCount} schedules from seed ${firstSeed} failed.`);
   if (failureCount === 0) return;
