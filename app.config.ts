@@ -6,11 +6,6 @@ const APPLICATION_ID = 'app.marzano';
 const BACKGROUND_COLOR = '#F4F4F5';
 const ACCENT_COLOR = '#C2351D';
 
-const serverUrl = process.env.EXPO_PUBLIC_API_URL;
-if (process.env.NODE_ENV === 'production' && serverUrl && !serverUrl.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, not ${serverUrl}`);
-}
-
 const config: ExpoConfig = {
   name: 'Marzano',
   slug: 'marzano',
@@ -78,4 +73,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A function, because the Expo CLI loads this module before it reads `.env`.
+export default function getConfig(): ExpoConfig {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && serverUrl && !serverUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, not ${serverUrl}`);
+  }
+  return config;
+}

@@ -73,6 +73,10 @@ module.exports = defineConfig([
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
   },
+  // A `jest.mock` factory cannot use imports.
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright requires an object pattern even from a fixture that depends on no other.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}', 'index.ts'],
     ignores: TEST_FILES,

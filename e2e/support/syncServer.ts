@@ -15,7 +15,6 @@ interface SyncServer {
 
 /** Playwright's `test`, with the real development server on an empty database for each test. */
 export const test = baseTest.extend<{ syncServer: SyncServer }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async syncServer({}, provide) {
     const server = spawn(
       path.join(SERVER_DIRECTORY, '.venv/bin/python'),
