@@ -39,7 +39,8 @@ export const deletedSessionEntrySchema = z.extend(sessionTombstoneSchema, record
 
 /** Everything but the sessions, which are written and validated in chunks. */
 export const backupHeadSchema = z.object({
-  createdAt: stamp,
+  /** An earlier time means that the file's times are in seconds. */
+  createdAt: stamp.check(z.gte(Date.UTC(1971, 0))),
   /** `updatedAt` is 0 when no setting was ever changed. */
   settings: z.extend(settingsSchema, { updatedAt: stamp }),
   /** Leaves out `syncOn`. */

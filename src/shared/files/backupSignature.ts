@@ -1,7 +1,9 @@
 /** The value of `format` in a backup file. */
 export const BACKUP_FORMAT = 'marzano-backup';
 
+const SIGNATURE_PATTERN = new RegExp(String.raw`"format"\s*:\s*"${BACKUP_FORMAT}"`);
+
 /** Holds for a truncated backup too, since `format` is the first property written. */
 export function hasBackupSignature(text: string): boolean {
-  return /^\s*\{/.test(text) && text.includes(`"${BACKUP_FORMAT}"`);
+  return SIGNATURE_PATTERN.test(text);
 }

@@ -11,10 +11,11 @@ export interface Header {
   rowNumber: number;
   /** Without the unnamed columns at the end. */
   columnKeys: string[];
+  /** A space follows the delimiters. */
+  isPadded: boolean;
 }
 
-/** The spaced ones come first: after a bare delimiter and a space, a quote would be text. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_LENGTH = 32 * 1024;
 
@@ -23,30 +24,22 @@ export function findHeader(text: string): Header {
   const sampleText = text.slice(0, SAMPLE_LENGTH);
   const newline = /^[^\r\n]*\r(?!\r?\n)/.test(sampleText) ? '\r' : '\n';
   const unmatchedRows: string[][] = [];
-  let best: { header: Header; fullRowCount: number } | undefined;
 
   for (const delimiter of DELIMITERS) {
     const dialect: CsvDialect = { delimiter, newline };
-    const rows = parseWindow(sampleText, 0, dialect)
-      .slice(0, SAMPLE_ROW_COUNT)
-      .map((record) => record.cells);
-    for (const [index, cells] of rows.entries()) {
+    const records = parseWindow(sampleText, 0, dialect).slice(0, SAMPLE_ROW_COUNT);
+    for (const [index, { cells }] of records.entries()) {
       const keys = cells.map(getColumnKey);
       const format = FORMATS.find((candidate) => listMissingColumns(candidate, keys).length === 0);
-      if (!format) {
-        unmatchedRows.push(keys);
-        continue;
+      if (format) {
+        const columnKeys = keys.slice(0, keys.findLastIndex(Boolean) + 1);
+        const isPadded = cells.some((cell) => cell.startsWith(' '));
+        return { format, dialect, rowNumber: index + 1, columnKeys, isPadded };
       }
-      const columnKeys = keys.slice(0, keys.findLastIndex(Boolean) + 1);
-      const fullRowCount = rows.filter((row) => row.length >= columnKeys.length).length;
-      if (!best || fullRowCount > best.fullRowCount) {
-        best = { header: { format, dialect, rowNumber: index + 1, columnKeys }, fullRowCount };
-      }
-      break;
+      unmatchedRows.push(keys);
     }
   }
-  if (!best) throw new RefusedFileError(explainUnknownFormat(unmatchedRows));
-  return best.header;
+  throw new RefusedFileError(explainUnknownFormat(unmatchedRows));
 }
 
 function listMissingColumns(format: ImportFormat, keys: string[]): string[] {

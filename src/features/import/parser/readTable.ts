@@ -19,7 +19,7 @@ interface Table {
 export async function readTable(file: PickedFile, onProgress?: ProgressListener): Promise<Table> {
   const text = await readText(file, scaleProgress(onProgress, 0, 0.5));
   const header = findHeader(text);
-  const rows = await readRows(text, header, scaleProgress(onProgress, 0.5, 1));
+  const rows = await readRows(header.isPadded ? removeQuotePadding(text) : text, header, scaleProgress(onProgress, 0.5, 1));
 
   const lastRow = rows.at(-1);
   if (!lastRow) throw new RefusedFileError(refusals.noRows(header.format.source));
@@ -42,6 +42,11 @@ async function readText(file: PickedFile, onProgress: ProgressListener): Promise
   if (isBlank(text)) throw new RefusedFileError(refusals.empty);
   if (hasBackupSignature(text)) throw backupError;
   return text;
+}
+
+/** In `a, "b, c"` the space would make the quotes ordinary text. */
+function removeQuotePadding(text: string): string {
+  return text.replace(/("[^"]*")|([,;\t|]) +(?=")/g, '$1$2');
 }
 
 async function readRows(
