@@ -11,6 +11,8 @@ export interface Header {
   rowNumber: number;
   /** Without the unnamed columns at the end. */
   columnKeys: string[];
+  /** With them. */
+  cellCount: number;
   /** A space follows the delimiters. */
   isPadded: boolean;
 }
@@ -34,7 +36,14 @@ export function findHeader(text: string): Header {
       if (format) {
         const columnKeys = keys.slice(0, keys.findLastIndex(Boolean) + 1);
         const isPadded = cells.some((cell) => cell.startsWith(' '));
-        return { format, dialect, rowNumber: index + 1, columnKeys, isPadded };
+        return {
+          format,
+          dialect,
+          rowNumber: index + 1,
+          columnKeys,
+          cellCount: cells.length,
+          isPadded,
+        };
       }
       unmatchedRows.push(keys);
     }

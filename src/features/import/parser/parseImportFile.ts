@@ -4,7 +4,7 @@ import type { PickedFile } from '@/shared/services/files';
 
 import { decideDateOrder } from './dateOrder';
 import { skipReasons } from './messages';
-import { alignRow, readSession } from './readSession';
+import { readSession } from './readSession';
 import { readTable } from './readTable';
 import { RowReader } from './RowReader';
 import { assignSessionIds } from './sessionIds';
@@ -34,7 +34,7 @@ export async function parseImportFile(
 
   const sampleDates = (chunk: CsvRow[]): void => {
     for (const row of chunk) {
-      reader.row = alignRow(row, header);
+      reader.row = row;
       for (const column of header.format.dateColumns) reader.sampleDate(column);
     }
   };
@@ -47,7 +47,7 @@ export async function parseImportFile(
   const skippedRows: SkippedRow[] = [];
   const readSessions = (chunk: CsvRow[]): void => {
     for (const row of chunk) {
-      reader.row = alignRow(row, header);
+      reader.row = row;
       const result = readSession(reader, header, now);
       const skippedRow = 'cause' in result ? result : addSession(sessionByKey, result);
       if (skippedRow) skippedRows.push(skippedRow);

@@ -4,32 +4,12 @@ import { clamp } from '@/shared/limits';
 import { removeNulCharacters } from '@/shared/text';
 import { DAY_MS, MINUTE_SEC } from '@/shared/time';
 
-import { getColumnKey } from './columnKey';
 import type { Header } from './findHeader';
 import { skipReasons } from './messages';
-import { isBlank } from './readCsvRows';
 import { SkippedRowError, type RowReader } from './RowReader';
-import type { CsvRow, ParsedSession, SkippedRow, Timing } from './types';
+import type { ParsedSession, SkippedRow, Timing } from './types';
 
 const MAX_SPAN_MS = 365 * DAY_MS;
-
-/** Drops blank cells past the last column, and rejoins unquoted text that commas split. */
-export function alignRow(row: CsvRow, { columnKeys, format }: Header): CsvRow {
-  if (row.cells.length <= columnKeys.length) return row;
-  const cellCount = Math.max(
-    columnKeys.length,
-    row.cells.findLastIndex((cell) => !isBlank(cell)) + 1,
-  );
-  const cells = row.cells.slice(0, cellCount);
-  const textIndex = format.unquotedColumn
-    ? columnKeys.indexOf(getColumnKey(format.unquotedColumn))
-    : -1;
-  if (textIndex !== -1) {
-    const parts = cells.splice(textIndex, cellCount - columnKeys.length + 1);
-    cells.splice(textIndex, 0, parts.join(','));
-  }
-  return { rowNumber: row.rowNumber, cells };
-}
 
 /** Reads the current row of `reader`. */
 export function readSession(

@@ -5,6 +5,7 @@ import { RefusedFileError } from '@/shared/files/RefusedFileError';
 import type { PickedFile } from '@/shared/services/files';
 
 import { MAX_FILE_BYTES } from '../limits';
+import { alignRows } from './alignRows';
 import { findHeader, type Header } from './findHeader';
 import { refusals } from './messages';
 import { CsvQuoteError, isBlank, readCsvRows } from './readCsvRows';
@@ -19,7 +20,11 @@ interface Table {
 export async function readTable(file: PickedFile, onProgress?: ProgressListener): Promise<Table> {
   const text = await readText(file, scaleProgress(onProgress, 0, 0.5));
   const header = findHeader(text);
-  const rows = await readRows(header.isPadded ? removeQuotePadding(text) : text, header, scaleProgress(onProgress, 0.5, 1));
+  const rows = await readRows(
+    header.isPadded ? removeQuotePadding(text) : text,
+    header,
+    scaleProgress(onProgress, 0.5, 1),
+  );
 
   const lastRow = rows.at(-1);
   if (!lastRow) throw new RefusedFileError(refusals.noRows(header.format.source));
@@ -27,7 +32,7 @@ export async function readTable(file: PickedFile, onProgress?: ProgressListener)
   if (!endsWithNewline && lastRow.cells.length < header.columnKeys.length) {
     throw new RefusedFileError(refusals.truncated(lastRow.rowNumber));
   }
-  return { header, rows };
+  return { header, rows: alignRows(rows, header) };
 }
 
 async function readText(file: PickedFile, onProgress: ProgressListener): Promise<string> {
