@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { buildSession } from '@test/factories';
 
 import { openApp, setDevSettings, type OpenAppOptions } from '../support/app';
-import { pickFile } from '../support/files';
+import { captureProgress, pickFile } from '../support/files';
 import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
 
 const HEADER = 'Project,Description,Start date,Start time,End date,End time,Duration';
@@ -79,9 +79,7 @@ test('dark preview', async ({ page }) => {
 
 test('progress', async ({ page }) => {
   await openFile(page, buildTogglCsv(150_000, 2));
-  await expect(page.getByText(/^[3-6]\d%$/)).toBeVisible();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
-  await captureScreen(page, 'import-progress');
+  await captureProgress(page, 'import-progress');
 });
 
 test('date order, nothing to import and refused files', async ({ page }) => {

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { captureScreen } from './screenshots';
+
 export interface TextFile {
   name: string;
   content: string;
@@ -25,4 +27,11 @@ export async function receiveFile(page: Page, buttonName: string): Promise<TextF
     name: download.suggestedFilename(),
     content: await readFile(await download.path(), 'utf8'),
   };
+}
+
+/** Stops the page's clock, and with it the running job, once the job is partly done. */
+export async function captureProgress(page: Page, name: string): Promise<void> {
+  await page.waitForFunction(() => /[1-7]\d%/.test(document.body.innerText));
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await captureScreen(page, name);
 }

@@ -53,7 +53,7 @@ export const strings = {
     notBackup:
       'This file isn’t a Marzano backup. Look for one named like marzano-backup-2026-03-04.json.',
     truncated:
-      'This backup was cut off or edited, so it isn’t valid JSON. Nothing was changed. Copy or download it again.',
+      'This backup was cut off or edited, and can’t be read. Nothing was changed. Copy or download it again.',
     newerVersion:
       'This backup was made by a newer version of Marzano. Update the app, then try again.',
     invalidValue: (path: string): string =>
@@ -65,7 +65,7 @@ export const strings = {
     focusTime: 'Focus time',
     tags: 'Tags',
     createdAt: 'Backed up',
-    changes: 'On this device',
+    changes: 'What changes',
     counts: {
       added: { title: 'Added', subtitle: 'Sessions that aren’t here yet' },
       updated: { title: 'Updated', subtitle: 'The backup has a later version' },
@@ -76,8 +76,8 @@ export const strings = {
     omittedTags: (count: number): string =>
       `${formatCount(count, 'tag')} won’t fit under the limit of ${MAX_TAG_COUNT}, so those sessions will be untagged. Delete some tags and restore again to bring them back.`,
     settings: 'Restore settings',
-    settingsHint: 'Timer lengths, goals, alerts and theme',
-    newerSettings: 'The settings on this device were changed after the backup was made.',
+    settingsHint: 'Timer, goals, alerts and theme',
+    newerSettings: 'The settings on this device are newer than the backup’s.',
     confirm: 'Restore backup',
   },
   done: {

@@ -35,7 +35,6 @@ export function useBackup(): BackupActions {
     shareBackup: () =>
       runJob({
         text: strings.jobs.create,
-        blocksNavigation: true,
         async run(onProgress) {
           const content = await database.read((tx) => createBackup(tx, onProgress));
           onProgress(1);

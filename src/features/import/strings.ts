@@ -43,8 +43,7 @@ export const strings = {
   redirect: { title: 'This is a backup', label: 'Go to Backup and restore' },
   dateOrder: {
     heading: (dateText: string): string => `Which day is ${dateText}?`,
-    message:
-      'The dates in this file can be read in more than one order. Your answer applies to all of them.',
+    message: 'This file’s dates can be read in more than one way. Your answer applies to all.',
     names: { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' } satisfies Record<
       DateOrder,
       string
@@ -56,10 +55,10 @@ export const strings = {
     allDuplicates: 'You already have these sessions.',
     allSkipped: 'No row could be used. The reasons are below.',
     focusTime: 'Focus time',
-    skipped: 'Skipped rows',
+    skipped: 'Skipped',
     adjustments: 'Good to know',
     newTags: 'New tags',
-    firstSessions: 'First in the file',
+    sample: 'A quick look',
     untagged: 'Focus',
     freePlan:
       'On the free plan, History lists the last 30 days. Your totals and streaks count everything.',

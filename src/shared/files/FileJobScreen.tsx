@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { ProgressBar } from '../components/ProgressBar';
 import { StackScreen } from '../components/StackScreen';
 import { Text } from '../components/Text';
 import type { Action } from '../components/types';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { formatPercent } from '../format/number';
-import { spacing } from '../theme';
+import { layout, spacing } from '../theme';
 import { OutcomeScreen } from './OutcomeScreen';
 import { strings } from './strings';
 import type { FileJobStatus } from './useFileJobs';
@@ -75,26 +76,21 @@ export function FileJobScreen({
 function JobProgress({ label, progress }: { label: string; progress: number }): ReactElement {
   useAnnouncement(label);
   return (
-    <View style={styles.progress}>
-      <Text aria-hidden variant="display" align="center" tabular>
-        {formatPercent(progress)}
-      </Text>
-      <ProgressBar progress={progress} label={label} />
-      <Text color="textSecondary" align="center">
-        {label}
-      </Text>
+    <View style={styles.container}>
+      <Card style={styles.card}>
+        <View>
+          <Text aria-hidden variant="display" tabular>
+            {formatPercent(progress)}
+          </Text>
+          <Text color="textSecondary">{label}</Text>
+        </View>
+        <ProgressBar progress={progress} label={label} />
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    width: '100%',
-    maxWidth: 340,
-    gap: spacing.lg,
-    padding: spacing.xxl,
-  },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { width: '100%', maxWidth: layout.sheetWidth, gap: spacing.lg, padding: spacing.xxl },
 });

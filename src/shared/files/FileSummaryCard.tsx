@@ -24,7 +24,7 @@ interface FileSummaryCardProps {
   figures: Figure[];
 }
 
-const MIN_FIGURE_WIDTH = 72;
+const MIN_FIGURE_WIDTH = 48;
 
 export function formatDateSpan(firstTime: number, lastTime: number): string {
   const [first, last] = [formatDate(firstTime), formatDate(lastTime)];

@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { getWholeMinutes } from '@/features/sessions/session';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -59,51 +60,62 @@ export function PreviewStep({
     <StackScreen
       title={strings.title}
       parentHref="/settings"
+      wide
       footer={<Button label={text.confirm} onPress={() => onConfirm(includesSettings)} />}
     >
-      <FileSummaryCard
-        icon={Archive}
-        source={text.source}
-        fileName={fileName}
-        headline={strings.countSessions(sessionCount)}
-        caption={sessionCount > 0 ? formatDateSpan(firstStartedAt, lastStartedAt) : text.noSessions}
-        figures={[
-          {
-            label: text.focusTime,
-            value: formatDuration(focusMin),
-            spokenValue: formatSpokenDuration(focusMin),
-          },
-          { label: text.tags, value: formatNumber(preview.tagCount) },
-          { label: text.createdAt, value: formatDate(backup.createdAt) },
-        ]}
-      />
-      {changes.length > 0 && (
-        <Section title={text.changes}>
-          {changes.map(([kind, icon]) => (
-            <Row
-              key={kind}
-              icon={icon}
-              {...text.counts[kind]}
-              value={formatNumber(sessionCounts[kind])}
+      <Columns
+        start={
+          <FileSummaryCard
+            icon={Archive}
+            source={text.source}
+            fileName={fileName}
+            headline={strings.countSessions(sessionCount)}
+            caption={
+              sessionCount > 0 ? formatDateSpan(firstStartedAt, lastStartedAt) : text.noSessions
+            }
+            figures={[
+              {
+                label: text.focusTime,
+                value: formatDuration(focusMin),
+                spokenValue: formatSpokenDuration(focusMin),
+              },
+              { label: text.tags, value: formatNumber(preview.tagCount) },
+              { label: text.createdAt, value: formatDate(backup.createdAt) },
+            ]}
+          />
+        }
+        end={
+          <>
+            {changes.length > 0 && (
+              <Section title={text.changes}>
+                {changes.map(([kind, icon]) => (
+                  <Row
+                    key={kind}
+                    icon={icon}
+                    {...text.counts[kind]}
+                    value={formatNumber(sessionCounts[kind])}
+                  />
+                ))}
+              </Section>
+            )}
+            {omittedTagCount > 0 && <Banner message={text.omittedTags(omittedTagCount)} />}
+            <Section footer={preview.includesSettings ? undefined : text.newerSettings}>
+              <SwitchRow
+                icon={Settings}
+                title={text.settings}
+                subtitle={text.settingsHint}
+                value={includesSettings}
+                onChange={setIncludesSettings}
+              />
+            </Section>
+            <Button
+              label={fileStrings.chooseAnotherFile}
+              variant="text"
+              size="small"
+              onPress={onPickFile}
             />
-          ))}
-        </Section>
-      )}
-      {omittedTagCount > 0 && <Banner message={text.omittedTags(omittedTagCount)} />}
-      <Section footer={preview.includesSettings ? undefined : text.newerSettings}>
-        <SwitchRow
-          icon={Settings}
-          title={text.settings}
-          subtitle={text.settingsHint}
-          value={includesSettings}
-          onChange={setIncludesSettings}
-        />
-      </Section>
-      <Button
-        label={fileStrings.chooseAnotherFile}
-        variant="text"
-        size="small"
-        onPress={onPickFile}
+          </>
+        }
       />
     </StackScreen>
   );

@@ -9,6 +9,7 @@ import { useTags } from '@/features/tags/useTags';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { Columns } from '@/shared/components/Columns';
 import { IconTile } from '@/shared/components/IconTile';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
@@ -34,25 +35,32 @@ export function StartStep({ onBackUp, onPickFile }: StartStepProps): ReactElemen
   });
 
   return (
-    <StackScreen title={strings.title} parentHref="/settings" gap={spacing.md}>
-      <ActionCard
-        icon={Archive}
-        tone="focus"
-        title={backUp.title}
-        detail={totals ? contents(totals.sessionCount, tagCount) : ' '}
-        message={backUp.message}
-      >
-        <Button label={backUp.action} onPress={onBackUp} />
-      </ActionCard>
-      <ActionCard
-        icon={ArchiveRestore}
-        tone="break"
-        title={restore.title}
-        detail={restore.detail}
-        message={restore.message}
-      >
-        <Button label={restore.action} variant="secondary" onPress={onPickFile} />
-      </ActionCard>
+    <StackScreen title={strings.title} parentHref="/settings" wide gap={spacing.md}>
+      <Columns
+        gap={spacing.md}
+        start={
+          <ActionCard
+            icon={Archive}
+            tone="focus"
+            title={backUp.title}
+            detail={totals ? contents(totals.sessionCount, tagCount) : ' '}
+            message={backUp.message}
+          >
+            <Button label={backUp.action} onPress={onBackUp} />
+          </ActionCard>
+        }
+        end={
+          <ActionCard
+            icon={ArchiveRestore}
+            tone="break"
+            title={restore.title}
+            detail={restore.detail}
+            message={restore.message}
+          >
+            <Button label={restore.action} variant="secondary" onPress={onPickFile} />
+          </ActionCard>
+        }
+      />
       <Banner icon={LockOpen} message={privacy} />
     </StackScreen>
   );

@@ -10,6 +10,7 @@ import { usePremium } from '@/features/billing/usePremium';
 import { getWholeMinutes } from '@/features/sessions/session';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -57,6 +58,7 @@ export function PreviewStep({ onConfirm, onPickFile, ...preview }: PreviewStepPr
     <StackScreen
       title={strings.title}
       parentHref="/settings"
+      wide
       footer={
         hasSessions ? (
           <Button label={strings.preview.confirm(plan.sessions.length)} onPress={onConfirm} />
@@ -65,25 +67,35 @@ export function PreviewStep({ onConfirm, onPickFile, ...preview }: PreviewStepPr
         )
       }
     >
-      <Summary {...preview} />
-      {adjustments.length > 0 && (
-        <Section title={strings.preview.adjustments}>
-          {adjustments.map(({ kind, title, detail }) => (
-            <Row key={kind} icon={ADJUSTMENT_ICONS[kind]} title={title} subtitle={detail} />
-          ))}
-        </Section>
-      )}
-      {parsed.skippedRows.length > 0 && <SkippedRows rows={parsed.skippedRows} />}
-      {hasSessions && <SampleSessions plan={plan} />}
-      {hasSessions && !isPremium && <Banner message={strings.preview.freePlan} />}
-      {hasSessions && (
-        <Button
-          label={fileStrings.chooseAnotherFile}
-          variant="text"
-          size="small"
-          onPress={onPickFile}
-        />
-      )}
+      <Columns
+        start={
+          <>
+            <Summary {...preview} />
+            {adjustments.length > 0 && (
+              <Section title={strings.preview.adjustments}>
+                {adjustments.map(({ kind, title, detail }) => (
+                  <Row key={kind} icon={ADJUSTMENT_ICONS[kind]} title={title} subtitle={detail} />
+                ))}
+              </Section>
+            )}
+          </>
+        }
+        end={
+          <>
+            {parsed.skippedRows.length > 0 && <SkippedRows rows={parsed.skippedRows} />}
+            {hasSessions && <SampleSessions plan={plan} />}
+            {hasSessions && !isPremium && <Banner message={strings.preview.freePlan} />}
+            {hasSessions && (
+              <Button
+                label={fileStrings.chooseAnotherFile}
+                variant="text"
+                size="small"
+                onPress={onPickFile}
+              />
+            )}
+          </>
+        }
+      />
     </StackScreen>
   );
 }
@@ -117,7 +129,7 @@ function Summary({ fileName, parsed, plan }: Preview): ReactElement {
 /** Lets the user check that dates, times and lengths were read as they meant them. */
 function SampleSessions({ plan }: Pick<Preview, 'plan'>): ReactElement {
   return (
-    <Section title={strings.preview.firstSessions}>
+    <Section title={strings.preview.sample}>
       {plan.sessions.slice(0, SAMPLE_SESSION_COUNT).map(({ id, tagName, startedAt, actualSec }) => (
         <Row
           key={id}

@@ -7,6 +7,7 @@ import TreePine from 'lucide-react-native/icons/tree-pine';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
@@ -37,32 +38,39 @@ export function StartStep({ onPickFile, onUndo }: StartStepProps): ReactElement 
     <StackScreen
       title={strings.title}
       parentHref="/settings"
+      wide
       footer={<Button label={text.chooseFile} onPress={onPickFile} />}
     >
-      {lastImport ? (
-        <Section title={text.lastImport}>
-          <Row
-            title={strings.countSessions(lastImport.sessionIds.length)}
-            subtitle={text.lastImportSource(lastImport.source)}
-            trailing={
-              <Button
-                label={text.undo}
-                accessibilityLabel={strings.done.undo}
-                variant="tinted"
-                size="small"
-                onPress={() => onUndo(lastImport)}
+      <Columns
+        start={
+          lastImport ? (
+            <Section title={text.lastImport}>
+              <Row
+                title={strings.countSessions(lastImport.sessionIds.length)}
+                subtitle={text.lastImportSource(lastImport.source)}
+                trailing={
+                  <Button
+                    label={text.undo}
+                    accessibilityLabel={strings.done.undo}
+                    variant="tinted"
+                    size="small"
+                    onPress={() => onUndo(lastImport)}
+                  />
+                }
               />
-            }
-          />
-        </Section>
-      ) : (
-        <EmptyState icon={FileUp} title={text.heading} message={text.message} />
-      )}
-      <Section title={text.sourcesTitle} footer={text.limits}>
-        {SOURCES.map((source) => (
-          <Row key={source.title} {...source} />
-        ))}
-      </Section>
+            </Section>
+          ) : (
+            <EmptyState icon={FileUp} title={text.heading} message={text.message} />
+          )
+        }
+        end={
+          <Section title={text.sourcesTitle} footer={text.limits}>
+            {SOURCES.map((source) => (
+              <Row key={source.title} {...source} />
+            ))}
+          </Section>
+        }
+      />
     </StackScreen>
   );
 }
