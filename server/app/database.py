@@ -3,7 +3,8 @@
 from contextlib import AbstractAsyncContextManager
 from datetime import datetime
 
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, Text, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -12,6 +13,16 @@ from app.settings import DatabaseSettings
 # Both are below the app's 15-second request timeout, so that it receives the 503.
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
+
+SESSION_SETTINGS = {
+    # psycopg returns times in the session's zone, and Python's arithmetic on them is off by an
+    # hour when daylight saving time ends.
+    "TimeZone": "UTC",
+    # Without these, a worker that disappears in a transaction keeps its locks for hours, and the
+    # requests that wait for them exhaust the pool of every other worker.
+    "lock_timeout": "5s",
+    "idle_in_transaction_session_timeout": "30s",
+}
 
 
 class Model(DeclarativeBase):
@@ -31,6 +42,13 @@ class Model(DeclarativeBase):
 def build_driver_url(database_url: str) -> URL:
     """Select the psycopg driver for a plain `postgresql://` address."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def apply_session_settings(connection: DBAPIConnection, _connection_record: object) -> None:
+    cursor = connection.cursor()
+    for name, value in SESSION_SETTINGS.items():
+        cursor.execute("SELECT set_config(%s, %s, false)", (name, value))
+    cursor.close()
 
 
 class Database:
@@ -53,6 +71,7 @@ class Database:
                 "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
             },
         )
+        event.listen(self.engine.sync_engine, "connect", apply_session_settings)
         self._transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
 
     def connect(self) -> AsyncConnection:
