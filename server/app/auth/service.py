@@ -34,16 +34,19 @@ async def create_code(context: Context, email: str, client_address: str) -> str:
     client_digest = codes.compute_digest(
         context.secret_key, rate_limits.normalize_client_address(client_address)
     )
-    code = codes.generate_code()
     async with context.database.begin() as connection:
         await acquire_challenge(connection, email_digest, now)
         await rate_limits.enforce_limit(connection, CODES_PER_EMAIL, email_digest, now)
         await rate_limits.enforce_limit(connection, CODES_PER_CLIENT, client_digest, now)
+
+    # Hashing is slow, so it runs after the limits and without a connection: under the client
+    # address's lock, one client's parallel requests would exhaust the pool.
+    code = codes.generate_code()
+    code_hash = await codes.hash_code(context.secret_key, email, code)
+    async with context.database.begin() as connection:
+        await acquire_challenge(connection, email_digest, now)
         await update_challenge(
-            connection,
-            email_digest,
-            code_hash=await codes.hash_code(context.secret_key, email, code),
-            code_expires_at=now + codes.CODE_LIFETIME,
+            connection, email_digest, code_hash=code_hash, code_expires_at=now + codes.CODE_LIFETIME
         )
     return code
 

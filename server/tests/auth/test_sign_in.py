@@ -109,3 +109,17 @@ def test_code_is_bound_to_the_secret_key(client, start_worker):
     other_worker = start_worker(secret_key="fedcba9876543210" * 4)
 
     assert other_worker.verify_code(client.receive_code()).status_code == 401
+
+
+def test_new_code_is_hashed_without_holding_a_connection(client, monkeypatch):
+    connection_counts = []
+
+    async def record_connection_count(*_):
+        connection_counts.append(client.context.database.engine.pool.checkedout())
+        return "hash"
+
+    monkeypatch.setattr("app.auth.codes.hash_code", record_connection_count)
+
+    client.request_code()
+
+    assert connection_counts == [0]
