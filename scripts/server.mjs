@@ -13,8 +13,8 @@ const child = spawn(PYTHON_PATH, ['-m', ...moduleArguments], {
   cwd: SERVER_DIRECTORY,
   stdio: 'inherit',
 });
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  // Ctrl-C also reaches the child directly, and a second SIGINT would abort its clean shutdown.
-  process.on(signal, () => child.kill('SIGTERM'));
-}
+// Ctrl-C reaches the child directly. A second signal would abort its cleanup, such as dropping the
+// temporary database of a test run.
+process.on('SIGINT', () => {});
+process.on('SIGTERM', () => child.kill());
 child.on('exit', (exitCode) => process.exit(exitCode ?? 1));
