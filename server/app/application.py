@@ -46,6 +46,7 @@ def create_app(context: Context) -> FastAPI:
         responses=describe_errors(DatabaseUnavailableError),
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,
+        redirect_slashes=False,
         # The interactive documentation pages load scripts from a CDN.
         openapi_url=None,
     )

@@ -5,7 +5,7 @@ from argparse import ArgumentParser, ArgumentTypeError, Namespace
 from collections.abc import Callable
 
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from app.accounts import service
 from app.accounts.entitlements import evaluate_grant
@@ -67,6 +67,9 @@ def main() -> None:
         account = asyncio.run(run_command(Database(DatabaseSettings()), arguments))
     except (service.UnknownAccountError, OperationalError, ValidationError) as error:
         raise SystemExit(f"error: {error}") from None
+    except ProgrammingError as error:
+        reason = str(error.orig).partition("\n")[0]
+        raise SystemExit(f"error: {reason}. Has `alembic upgrade head` been run?") from None
     print(account.model_dump_json(by_alias=True))
 
 

@@ -40,6 +40,8 @@ def describe_validation_error(error: RequestValidationError) -> str:
     """Name the first invalid field and, in a batch, the id of its record."""
     first_error = error.errors()[0]
     location = first_error["loc"]
+    if first_error["type"] == "json_invalid":
+        return f"body: invalid JSON at character {location[-1]}"
     description = f"{'.'.join(map(str, location))}: {first_error['msg']}"
     match location:
         case ("body", int(index), _) if record_id := parse_record_id(error.body[index]):

@@ -4,6 +4,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, NameEmail, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
@@ -17,6 +18,18 @@ class EnvironmentSettings(BaseSettings):
 class DatabaseSettings(EnvironmentSettings):
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
     database_pool_size: Annotated[int, Field(ge=1)] = 10
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except ValueError:
+            # The parser's message can quote the password.
+            raise ValueError(
+                "DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST:PORT/NAME"
+            ) from None
+        return database_url
 
 
 class ServerSettings(DatabaseSettings):
@@ -46,6 +59,10 @@ class SmtpSettings(EnvironmentSettings):
     def validate_credentials(self) -> Self:
         if (self.smtp_username is None) != (self.smtp_password is None):
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        password = self.smtp_password.get_secret_value() if self.smtp_password else ""
+        if not f"{self.smtp_username}{password}".isascii():
+            # smtplib encodes credentials as ASCII, so every delivery would fail.
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be ASCII")
         return self
 
 

@@ -3,6 +3,7 @@ import json
 import pytest
 
 from app.cli import main
+from dev.database import create_temporary_database
 from tests.support import EMAIL
 
 
@@ -49,3 +50,11 @@ def test_expiry_without_an_offset_is_refused(run_cli, capsys):
         run_cli("grant", EMAIL, "--expires-at", "2999-01-01")
 
     assert "--expires-at: must be an ISO 8601 time with an offset" in capsys.readouterr().err
+
+
+def test_database_without_tables_is_reported_with_the_migration_command(run_cli, monkeypatch):
+    with create_temporary_database() as database_url:
+        monkeypatch.setenv("DATABASE_URL", database_url)
+
+        with pytest.raises(SystemExit, match="alembic upgrade head"):
+            run_cli("show", EMAIL)

@@ -70,7 +70,7 @@ def assert_declared_response(client, response):
 
 @pytest.mark.parametrize(("method", "path"), BODIES_BY_ROUTE)
 @given(data=st.data())
-def test_body_with_malformed_fields(client, device, method, path, data):
+def test_malformed_fields_get_a_declared_response(client, device, method, path, data):
     content = json.dumps(data.draw(BODIES_BY_ROUTE[method, path]))
 
     response = device.request(method, f"{path}?keyId={device.key['keyId']}", content=content)
@@ -82,7 +82,7 @@ def test_body_with_malformed_fields(client, device, method, path, data):
     route=st.sampled_from(list(BODIES_BY_ROUTE)),
     content=st.binary() | VALUES.map(json.dumps) | st.lists(VALUES, max_size=2).map(json.dumps),
 )
-def test_arbitrary_body(client, device, route, content):
+def test_arbitrary_body_gets_a_declared_response(client, device, route, content):
     method, path = route
 
     response = device.request(method, f"{path}?keyId={device.key['keyId']}", content=content)
@@ -95,7 +95,7 @@ def test_arbitrary_body(client, device, route, content):
     name=st.sampled_from(["keyId", "since"]),
     value=STRINGS,
 )
-def test_arbitrary_parameter(client, device, route, name, value):
+def test_arbitrary_parameter_gets_a_declared_response(client, device, route, name, value):
     device.put_key()
     device.push([build_record()])
     encoded_value = "".join(f"%{byte:02x}" for byte in value.encode(errors="surrogatepass"))
@@ -109,7 +109,7 @@ def test_arbitrary_parameter(client, device, route, name, value):
 
 @given(token=st.from_regex(rb"[!-\xff]*(\.[\w-]*){0,2}", fullmatch=True))
 @example(token=b"eyJhbGciOltdfQ.e30.AA")  # The header is {"alg": []}.
-def test_arbitrary_bearer_token(client, token):
+def test_arbitrary_bearer_token_gets_401(client, token):
     response = client.get("/account", headers={"Authorization": b"Bearer " + token})
 
     assert get_error(response) == (401, "invalid_token")

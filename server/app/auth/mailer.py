@@ -40,9 +40,9 @@ class SmtpMailer:
                 if settings.smtp_username and settings.smtp_password:
                     client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
                 client.send_message(build_code_message(settings.smtp_sender, email, code))
-        except OSError as error:
+        except Exception as error:
             # The exception's text is omitted, because SMTP replies quote the recipient.
-            status = getattr(error, "smtp_code", error.errno)
+            status = getattr(error, "smtp_code", getattr(error, "errno", None))
             logger.error("Sign-in code not sent: %s (status %s)", type(error).__name__, status)
 
     def _connect(self) -> smtplib.SMTP:

@@ -79,7 +79,7 @@ def validate_batch(records: list[EncryptedRecord]) -> None:
 
 
 def check_quota(record_count: int, new_ids: list[UUID]) -> None:
-    remaining_count = MAX_ACCOUNT_RECORDS - record_count
+    remaining_count = max(MAX_ACCOUNT_RECORDS - record_count, 0)
     if len(new_ids) > remaining_count:
         raise QuotaExceededError(
             f"Record {new_ids[remaining_count]}: the account is limited to "

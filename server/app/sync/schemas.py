@@ -27,8 +27,10 @@ class KeyParameters(Schema):
 
     key_id: UUID
     kdf: Kdf
-    salt: Annotated[Base64, Field(min_length=16, max_length=64)]
-    verifier: Annotated[Base64, Field(min_length=1, max_length=1024)]
+    salt: Annotated[Base64, Field(min_length=16, max_length=64, description="16 to 64 bytes.")]
+    verifier: Annotated[
+        Base64, Field(min_length=1, max_length=1024, description="1 to 1024 bytes.")
+    ]
 
 
 class EncryptedRecord(Schema):

@@ -35,6 +35,7 @@ def test_nothing_is_sent_to_a_server_without_starttls(smtp_client):
     [
         (smtplib.SMTPDataError(554, f"{EMAIL}: 123456 rejected"), "SMTPDataError (status 554)"),
         (smtplib.SMTPRecipientsRefused({EMAIL: (550, b"")}), "SMTPRecipientsRefused (status None)"),
+        (ValueError(EMAIL), "ValueError (status None)"),
     ],
 )
 def test_delivery_failure_is_logged_without_address_or_code(smtp_client, caplog, error, expected):

@@ -121,9 +121,12 @@ def test_batch_that_crosses_the_quota_is_not_stored(device, set_record_count):
     assert device.pull_records() == []
 
 
+@pytest.mark.parametrize("record_count", [500_000, 500_001])
 @pytest.mark.parametrize("deleted", [False, True])
-def test_updates_and_tombstones_pass_at_the_quota(device, stored_record, set_record_count, deleted):
-    set_record_count(500_000)
+def test_updates_and_tombstones_pass_at_and_above_the_quota(
+    device, stored_record, set_record_count, deleted, record_count
+):
+    set_record_count(record_count)
     changed_record = stored_record | {"updatedAt": LATER_TIME, "deleted": deleted}
 
     device.push([changed_record])
