@@ -73,7 +73,7 @@ export function ExportScreen(): ReactElement {
         start={<PeriodFields period={period} range={range} onChange={setPeriod} />}
         end={
           <>
-            <Section>
+            <Section title={strings.filter}>
               <Row
                 title={strings.tag}
                 icon={TagIcon}

@@ -13,11 +13,12 @@ export const strings = {
   },
   from: 'From',
   to: 'To',
+  filter: 'Filter',
   tag: 'Tag',
   format: 'Format',
   formats: {
-    csv: { name: 'CSV', description: 'One row per session, for a spreadsheet' },
-    pdf: { name: 'PDF', description: 'A report with a summary, chart and table' },
+    csv: { name: 'CSV', description: 'Every session, for spreadsheets' },
+    pdf: { name: 'PDF', description: 'A report with totals and a chart' },
   },
   counting: 'Counting sessions…',
   countFailed: { message: 'Couldn’t count your sessions.', action: 'Try again' },
@@ -27,7 +28,7 @@ export const strings = {
     `With more than ${formatNumber(limit)} sessions, the report lists daily totals. CSV has every session.`,
   nothing: {
     title: 'Nothing to export',
-    message: 'No sessions match. Try other dates or another tag.',
+    message: 'Try other dates or another tag.',
   },
   submit: (formatName: string): string => `Export ${formatName}`,
   progress: 'Preparing your file…',

@@ -7,7 +7,7 @@ import { usePremium } from '@/features/billing/usePremium';
 import { ALL_TAGS } from '@/features/tags/tagFilter';
 import { TagFilterChip } from '@/features/tags/TagFilterChip';
 import { useTagFilter } from '@/features/tags/useTagFilter';
-import { Chip } from '@/shared/components/Chip';
+import { Button } from '@/shared/components/Button';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { TabScreen } from '@/shared/components/TabScreen';
@@ -70,17 +70,25 @@ export function HistoryScreen(): ReactElement {
       action={
         <>
           {isTwoColumn && filterChips}
-          <Chip
+          <Button
             label={strings.addEntry}
             icon={Plus}
-            selected
+            variant="tinted"
+            size="small"
             onPress={() => router.navigate('/add-entry')}
           />
         </>
       }
     >
       {!isTwoColumn && hasFilters && (
-        <View style={[styles.filters, { paddingHorizontal }]}>{filterChips}</View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.filterBar}
+          contentContainerStyle={[styles.filters, { paddingHorizontal }]}
+        >
+          {filterChips}
+        </ScrollView>
       )}
       <View style={styles.columns}>
         {hasSidebar && (
@@ -111,7 +119,8 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.xs },
+  filterBar: { flexGrow: 0, flexShrink: 0 },
+  filters: { gap: spacing.sm, paddingVertical: spacing.xs },
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: { flexGrow: 0, width: SIDEBAR_WIDTH },
   main: { flex: 1 },

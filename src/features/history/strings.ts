@@ -13,7 +13,7 @@ export const strings = {
   seePremium: 'See Premium',
   empty: {
     title: 'No sessions yet — start your first focus',
-    message: 'Every session you finish shows up here, day by day.',
+    message: 'Every session you finish shows up here.',
     action: 'Go to Timer',
     import: 'Import from another app',
   },
@@ -28,7 +28,7 @@ export const strings = {
       hiddenCount === 0
         ? `The free plan shows the last ${FREE_HISTORY_DAY_COUNT} days. Older sessions are kept for you.`
         : `${formatCount(hiddenCount, 'session')} from more than ${FREE_HISTORY_DAY_COUNT} days ago ${hiddenCount === 1 ? 'is' : 'are'} kept for you.`,
-    nothingRecent: `No sessions in the last ${FREE_HISTORY_DAY_COUNT} days`,
+    nothingRecent: `Nothing in the last ${FREE_HISTORY_DAY_COUNT} days`,
     nothingRecentMessage: 'Your next focus session will show up here.',
   },
   calendar: {

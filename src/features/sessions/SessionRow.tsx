@@ -26,15 +26,14 @@ export function SessionRow({ session }: { session: SessionSummary }): ReactEleme
   const digits = CLOCK_DIGITS.exec(time)?.[0] ?? time;
   const dayPeriod = time.replace(digits, '').trim();
   const title = tag?.name ?? strings.untaggedTitle;
-  const details = [
-    strings.minutes(getWholeMinutes(session.actualSec), session.plannedMin),
-    session.note.replace(/\s+/g, ' ') || (session.manual && strings.manual),
-  ].filter(Boolean);
+  const minutes = strings.minutes(getWholeMinutes(session.actualSec), session.plannedMin);
+  const details = session.manual ? [minutes, strings.manual] : [minutes];
+  const note = session.note.replace(/\s+/g, ' ');
   const status = session.status === 'completed' ? strings.completed : strings.abandoned;
 
   return (
     <Touchable
-      aria-label={[time, title, ...details, status].join(', ')}
+      aria-label={[time, title, ...details, note, status].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/session/${session.id}`)}
       style={styles.row}
     >
@@ -56,11 +55,16 @@ export function SessionRow({ session }: { session: SessionSummary }): ReactEleme
               {title}
             </Text>
           </View>
-          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+          <Text variant="footnote" color="textSecondary">
             {details.join(' · ')}
           </Text>
         </View>
         <StatusBadge status={session.status} />
+        {note !== '' && (
+          <Text variant="footnote" numberOfLines={1} style={styles.note}>
+            {note}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -70,7 +74,6 @@ const styles = StyleSheet.create({
   row: {
     minHeight: layout.rowHeight,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
@@ -81,9 +84,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    rowGap: 2,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
+  note: { width: '100%' },
 });

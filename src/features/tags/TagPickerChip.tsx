@@ -31,7 +31,8 @@ export function TagPickerChip({ tagId, onChange, surface }: TagPickerChipProps):
         label={label}
         accessibilityLabel={strings.picker.accessibilityLabel(label)}
         dotColor={tag?.color}
-        icon={tag ? undefined : TagIcon}
+        // On a card the chip sits in a row that has this icon already.
+        icon={tag || surface === 'card' ? undefined : TagIcon}
         trailingIcon={ChevronDown}
         surface={surface}
         onPress={() => setIsSheetVisible(true)}

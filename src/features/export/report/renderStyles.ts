@@ -37,22 +37,23 @@ export function renderStyles({ widthPt, heightPt }: PageSize): Markup {
     .chart text { fill: ${textSecondary}; }
     .chart .value { fill: ${text}; font-weight: 600; }
     .chart rect { stroke: white; stroke-width: 0.5; }
-    table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+    table { width: 100%; border-spacing: 0; font-variant-numeric: tabular-nums; }
     tr { break-inside: avoid; }
     th, td { padding: 4pt 10pt 4pt 0; text-align: left; vertical-align: top; }
     th { font-size: 7.5pt; letter-spacing: 0.4pt; text-transform: uppercase; color: ${textSecondary}; border-bottom: 1pt solid ${text}; }
-    td { border-top: 0.5pt solid ${hairline}; }
+    tr + tr td { border-top: 0.5pt solid ${hairline}; }
     .number { width: 66pt; padding-right: 0; text-align: right; white-space: nowrap; }
     .total { break-before: avoid; }
     .total td { border-top: 1pt solid ${text}; font-weight: 700; }
     .dot { width: 6pt; height: 6pt; margin-right: 5pt; }
     .sessions { font-size: 8.5pt; }
+    .sessions td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
     .sessions .number { width: 46pt; }
     .date, .time, .status { width: 1%; white-space: nowrap; }
-    .tag { width: 84pt; overflow-wrap: anywhere; }
+    .tag { width: 92pt; padding-left: 11pt; text-indent: -11pt; overflow-wrap: anywhere; }
     .note { white-space: pre-line; overflow-wrap: anywhere; }
     .new-day .date { font-weight: 700; }
-    .same-day td { padding-top: 0; border-top: none; }
+    .same-day td { border-top: none; }
     .same-day .date, .status, .remark { color: ${textSecondary}; }
     .remark { margin: 6pt 0; }
     h2 + .remark { break-after: avoid; }

@@ -17,15 +17,17 @@ import { addManualSession } from './entryRepository';
 import { createEntryValues } from './entryRules';
 import { LabelFields } from './LabelFields';
 import { TimingFields } from './TimingFields';
+import { TimingNotice } from './TimingNotice';
 
 export function AddEntryScreen(): ReactElement {
   const { clock } = useServices();
   const { focusMin } = useSettings();
   const [defaultValues] = useState(() => createEntryValues(clock.now(), focusMin));
   const form = useForm({ defaultValues, mode: 'onChange' });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
-  const guard = useUnsavedChangesGuard(isDirty);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const addition = useDatabaseMutation(addManualSession);
+  // Stays true while the screen closes, when the entry would be saved again or overlap itself.
+  const isSaving = addition.isPending || addition.isSuccess;
 
   const submitForm = form.handleSubmit(
     async (values) => {
@@ -44,12 +46,10 @@ export function AddEntryScreen(): ReactElement {
       parentHref="/history"
       leading="close"
       footer={
-        <Button
-          label={strings.form.save}
-          // The button stays busy while the screen closes, so a late second tap saves nothing.
-          loading={isSubmitting || isSubmitSuccessful}
-          onPress={submitForm}
-        />
+        <>
+          {!isSaving && <TimingNotice form={form} />}
+          <Button label={strings.form.save} loading={isSaving} onPress={submitForm} />
+        </>
       }
     >
       <Columns start={<TimingFields form={form} />} end={<LabelFields control={form.control} />} />

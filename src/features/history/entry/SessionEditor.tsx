@@ -21,6 +21,7 @@ import { getEntryValues } from './entryRules';
 import { LabelFields } from './LabelFields';
 import { SessionOverview } from './SessionOverview';
 import { TimingFields } from './TimingFields';
+import { TimingNotice } from './TimingNotice';
 
 interface SessionEditorProps {
   /** The last stored version, which outlives a deletion. */
@@ -80,11 +81,14 @@ export function SessionEditor({ session, isDeleted }: SessionEditorProps): React
       }
       footer={
         (hasChanges || isDeletedElsewhere) && (
-          <Button
-            label={isDeletedElsewhere ? strings.detail.restore : strings.form.save}
-            loading={isSaving}
-            onPress={submitForm}
-          />
+          <>
+            <TimingNotice form={form} session={session} />
+            <Button
+              label={isDeletedElsewhere ? strings.detail.restore : strings.form.save}
+              loading={isSaving}
+              onPress={submitForm}
+            />
+          </>
         )
       }
     >
