@@ -5,7 +5,7 @@ import { formatNumber } from '@/shared/format/number';
 
 import { strings } from '../strings';
 
-export const HOUR_SEC = 3600;
+const HOUR_SEC = 3600;
 
 const UNTAGGED_COLOR = '#B4B4BC';
 
