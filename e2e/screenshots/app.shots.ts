@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { openApp, setDevSettings } from '../support/app';
-import { captureScreen, captureSizes } from '../support/screenshots';
+import { captureScreen } from '../support/screenshots';
 
 test('database failure', async ({ page }) => {
   await openApp(page, { devSettings: { failDatabaseOpen: true } });
@@ -25,7 +25,6 @@ test('toast above the mini timer', async ({ page }) => {
   await page.getByRole('button', { name: 'Start' }).click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await page.getByText(/no active subscription/).waitFor();
   await captureScreen(page, 'app-toast');
-  await page.getByText(/^Marzano( [\d.]+)?$/).scrollIntoViewIfNeeded();
-  await captureSizes(page, 'app-mini-timer');
 });

@@ -46,7 +46,7 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   pressed: { opacity: 0.8 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
@@ -59,7 +59,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radius.capsule,
-    backgroundColor: '#FFFFFF',
+    backgroundColor: isDark ? colors.textSecondary : colors.card,
     boxShadow: shadows.raised,
   },
   thumbOn: { backgroundColor: colors.onAccent },
