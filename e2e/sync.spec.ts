@@ -187,3 +187,22 @@ test('with the release build’s billing, Restore signs in and unlocks premium',
 
   await expect(page.getByRole('button', { name: 'Theme, Light' })).toBeVisible();
 });
+
+test('the dev menu takes the fake server offline and back', async ({ page }) => {
+  const codeMessage = page.waitForEvent('console', {
+    predicate: (message) => message.text().startsWith(`Sign-in code for ${EMAIL}`),
+    timeout: 0,
+  });
+  const devSettings = { serverKind: 'fake', menuVisible: true } as const;
+  await openApp(page, { path: '/sync', premium: true, devSettings });
+  await turnOnSync(page, { readCode: async () => (await codeMessage).text().slice(-6) });
+  await createPassphrase(page);
+  await expectHeading(page, 'Up to date');
+
+  for (const expectedHeading of ['Offline', 'Up to date']) {
+    await pressButton(page, 'Dev menu');
+    await page.getByRole('switch', { name: 'Offline', exact: true }).click();
+    await pressButton(page, 'Close');
+    await expectHeading(page, expectedHeading);
+  }
+});

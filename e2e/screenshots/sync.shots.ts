@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test, type Page } from '@playwright/test';
 
 import { buildSession } from '@test/factories';
@@ -135,7 +137,7 @@ test('themes', async ({ page }) => {
 test('skipped records and a newer version', async ({ page }) => {
   const server = await startSyncing(page);
   const store = server.fake.accounts.getOrCreateAccount(EMAIL).recordStore!;
-  store.replaceRecord({ ...store.listRecords()[0]!, updatedAt: new Date().toISOString() });
+  store.replaceRecord({ ...store.listRecords()[0]!, id: randomUUID() });
   await expect(page.getByText('Skipped items')).toBeVisible();
   await captureScreen(page, 'sync-skipped');
 

@@ -6,11 +6,13 @@ import { Text } from '@/shared/components/Text';
 import type { IconComponent } from '@/shared/components/types';
 import { spacing, type Tone } from '@/shared/theme';
 
-/** In a shorter window the icon would push the form under the keyboard. */
-const MIN_HEIGHT_FOR_ICON = 700;
+/** In a shorter window the artwork would push the main action off the screen. */
+const MIN_HEIGHT_FOR_ARTWORK = 700;
 
 interface IconHeadingProps {
   icon?: IconComponent;
+  /** Shown instead of an icon. */
+  illustration?: ReactElement;
   title: string;
   message: string;
   /** Shown in bold below `message`. */
@@ -20,15 +22,17 @@ interface IconHeadingProps {
 
 export function IconHeading({
   icon,
+  illustration,
   title,
   message,
   emphasis,
   tone,
 }: IconHeadingProps): ReactElement {
   const { height } = useWindowDimensions();
+  const artwork = icon ? <IconTile icon={icon} tone={tone} size={64} /> : illustration;
   return (
     <View style={styles.heading}>
-      {icon && height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} tone={tone} size={64} />}
+      {height >= MIN_HEIGHT_FOR_ARTWORK && artwork}
       <View style={styles.labels}>
         <Text role="heading" variant="title" align="center">
           {title}

@@ -33,7 +33,7 @@ export const strings = {
   },
   intro: {
     title: 'Sync is off',
-    message: 'This device keeps its sessions to itself.',
+    message: 'New sessions stay on this device.',
     timer: {
       title: 'One timer everywhere',
       subtitle: 'Start on your phone, pause on your tablet',
@@ -122,7 +122,7 @@ export const strings = {
     rejected: 'Refused by the server',
     account: 'Account',
     footer:
-      'The server stores your email and encrypted records, with the type and time of each change. It can’t read them.',
+      'Encrypted end to end. The server sees your email and the type and time of each change, never its content.',
   },
   passphrase: {
     label: 'Passphrase',
@@ -160,7 +160,7 @@ export const strings = {
     resetMessage:
       'Another device set a new passphrase. Enter it to continue. Everything on this device is kept.',
     required: 'Enter your passphrase',
-    wrong: 'That passphrase doesn’t match. Check it and try again.',
+    wrong: 'That passphrase doesn’t match',
     submit: 'Unlock',
     submitting: 'Unlocking…',
     forgot: 'Forgot your passphrase?',
@@ -170,7 +170,7 @@ export const strings = {
     subtitle: 'Start over with a new passphrase',
     title: 'Reset sync?',
     message:
-      'This erases the cloud copy for good. Each device keeps what it has and uploads it again under your new passphrase.',
+      'The cloud copy is erased for good, and anything that exists only there is lost. Each device keeps what it has and uploads it under your new passphrase.',
     done: 'Cloud copy erased',
   },
 } as const;

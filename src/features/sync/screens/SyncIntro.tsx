@@ -21,8 +21,11 @@ export function SyncIntro({ email }: { email: string | undefined }): ReactElemen
   const text = strings.intro;
   return (
     <FormColumn>
-      <DevicesIllustration />
-      <IconHeading title={text.title} message={text.message} />
+      <IconHeading
+        illustration={<DevicesIllustration />}
+        title={text.title}
+        message={text.message}
+      />
       <Section>
         <Row icon={Timer} {...text.timer} />
         <Row icon={ChartColumn} {...text.history} />
