@@ -7,7 +7,7 @@ import type { Clock, RandomSource, Unsubscribe } from '@/shared/services/system'
 import type { Transaction, WriteTransaction } from './transaction';
 
 type ChangeListener = (changedTables: ReadonlySet<SQLiteTable>) => void;
-export type Write = <Result>(work: (tx: WriteTransaction) => Promise<Result>) => Promise<Result>;
+type Write = <Result>(work: (tx: WriteTransaction) => Promise<Result>) => Promise<Result>;
 
 /** Runs one transaction at a time. Calling it from inside `work` deadlocks: pass `tx` on instead. */
 export interface Database {
