@@ -25,7 +25,6 @@ const realServerTest = baseTest.extend<{ server: Server }>({
 });
 
 const fakeServerTest = baseTest.extend<{ server: Server }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async server({}, provide) {
     const logLines: string[] = [];
     const log = (line: string): void => void logLines.push(line);
