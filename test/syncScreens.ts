@@ -7,6 +7,7 @@ import { createBilling } from '@/platform/billing';
 import { createFakeAdapter } from '../dev/fakeServer/fakeAdapter';
 import { createTestDatabase } from './database';
 import { insertSessions } from './factories';
+import { pressButton } from './pressControl';
 import { renderApp } from './renderApp';
 import { createTestServices, type TestServices } from './services';
 import { EMAIL, fastKeyDerivation, type TestServer } from './syncServer';
@@ -45,11 +46,6 @@ export async function renderSyncing(
   await pressButton('I’ve saved it');
   await screen.findByText('Up to date');
   return app;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -1,17 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, settle, suspendApp } from './time';
+import { pressButton } from './pressControl';
+import { advanceTime, suspendApp } from './time';
 
 /** Presses a Timer control and lets one second pass, which outlasts its double-tap guard. */
-export async function pressControl(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
+export async function pressTimerControl(name: string): Promise<void> {
+  await pressButton(name);
   await advanceTime(1000);
 }
 
 /** Starts a focus and returns exactly `elapsedMin` later. Only the last second passes on screen. */
 export async function runFocus(elapsedMin: number): Promise<void> {
-  await pressControl('Start focus');
+  await pressTimerControl('Start focus');
   await suspendApp(elapsedMin * 60_000 - 2000);
   await advanceTime(1000);
 }

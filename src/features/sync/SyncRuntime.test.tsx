@@ -8,12 +8,12 @@ import { SECURE_KEYS } from '@/shared/services/storageKeys';
 import { MINUTE_MS } from '@/shared/time';
 import { buildSession } from '@test/factories';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/pressControl';
 import {
   createConnectedServices,
   enterPassphrase,
   fillField,
   PASSPHRASE,
-  pressButton,
   renderSignedIn,
   renderSyncing,
   resetFromOtherDevice,

@@ -20,6 +20,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { createStyles, durationMs, spacing } from '@/shared/theme';
 
 /** The open overlays, from bottom to top. */
@@ -48,6 +49,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const id = useId();
+  const { isGuarded } = useDoubleTapGuard({ startsOnMount: true });
   const isCovered = useOverlayStore(({ ids }) => ids.slice(0, -1).includes(id));
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -87,6 +89,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
         >
           <Suspense>{children}</Suspense>
         </KeyboardAvoidingView>
+        {isGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </Portal>
   );

@@ -62,13 +62,11 @@ export function TabBar({
 
   return (
     <View style={[styles.container, { paddingBottom: bottomMargin }]}>
-      {!isTimerSelected && (
-        <LinearGradient
-          colors={[applyOpacity(colors.background, 0), colors.background]}
-          locations={[0, 0.7]}
-          style={styles.fade}
-        />
-      )}
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.7]}
+        style={styles.fade}
+      />
       <View
         onLayout={({ nativeEvent }) => setMiniTimerHeight(nativeEvent.layout.height)}
         style={styles.miniTimer}

@@ -3,11 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/shared/time';
 import { buildSession, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/pressControl';
 import {
   enterPassphrase,
   fillField,
   PASSPHRASE,
-  pressButton,
   renderSignedIn,
   renderSyncing,
   resetFromOtherDevice,

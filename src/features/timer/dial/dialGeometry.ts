@@ -1,5 +1,4 @@
 import { PHASE_MIN_LIMIT } from '@/features/preferences/settings';
-import { clamp } from '@/shared/limits';
 
 /** A full turn of the dial, as on a clock face. */
 export const DIAL_MINUTES = 60;
@@ -11,7 +10,7 @@ export const DIAL_MARGIN = 18;
 const TOUCH_BAND_WIDTH = 30;
 
 /** Relative to the top left corner of the canvas. */
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -30,11 +29,13 @@ export function isOnRing({ x, y }: Point, size: number): boolean {
 
 /** A drag stops at the top of the dial: `previousMin` keeps it from wrapping from 60 to 5. */
 export function getDialMinutes({ x, y }: Point, size: number, previousMin: number | null): number {
+  'worklet';
   const center = size / 2 + DIAL_MARGIN;
   const turns = Math.atan2(x - center, center - y) / (2 * Math.PI);
   const minutes = turns * DIAL_MINUTES;
   // A first touch just past the top is nearer to 60 than to the minimum.
   const referenceMin = previousMin ?? (PHASE_MIN_LIMIT.min + PHASE_MIN_LIMIT.max) / 2;
   const turnCount = Math.round((referenceMin - minutes) / DIAL_MINUTES);
-  return clamp(Math.round(minutes + turnCount * DIAL_MINUTES), PHASE_MIN_LIMIT);
+  const unwrappedMin = Math.round(minutes + turnCount * DIAL_MINUTES);
+  return Math.min(PHASE_MIN_LIMIT.max, Math.max(PHASE_MIN_LIMIT.min, unwrappedMin));
 }

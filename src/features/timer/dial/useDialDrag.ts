@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { updateSettings } from '@/features/preferences/settingsRepository';
@@ -7,7 +8,7 @@ import { useSettings } from '@/features/preferences/useSettings';
 import { useDatabaseMutation } from '@/shared/database/useDatabase';
 import { playHaptic } from '@/shared/haptics';
 
-import { getDialMinutes, isOnRing, type Point } from './dialGeometry';
+import { getDialMinutes, isOnRing } from './dialGeometry';
 
 interface DialDrag {
   gesture: PanGesture;
@@ -20,7 +21,7 @@ interface DialDrag {
 export function useDialDrag(size: number, isEnabled: boolean): DialDrag {
   const storedMin = useSettings().focusMin;
   const { mutate } = useDatabaseMutation(updateSettings);
-  const draggedMin = useRef<number | null>(null);
+  const draggedMin = useSharedValue<number | null>(null);
   // The draft outlives the drag until the stored value changes, so the knob does not jump back.
   const [draft, setDraft] = useState<{ minutes: number; storedMin: number } | null>(null);
   if (draft && draft.storedMin !== storedMin) setDraft(null);
@@ -29,21 +30,12 @@ export function useDialDrag(size: number, isEnabled: boolean): DialDrag {
     mutate({ focusMin }, { onError: () => setDraft(null) });
   }
 
-  function handleMove(point: Point): void {
-    const minutes = getDialMinutes(point, size, draggedMin.current);
-    if (minutes === draggedMin.current) return;
-    draggedMin.current = minutes;
+  function showDraft(minutes: number): void {
     setDraft({ minutes, storedMin });
     playHaptic('selection');
   }
 
-  function handleRelease(): void {
-    if (draggedMin.current !== null) saveFocusMin(draggedMin.current);
-    draggedMin.current = null;
-  }
-
   const gesture = Gesture.Pan()
-    .withTestId('dial-drag')
     .enabled(isEnabled)
     .manualActivation(true)
     .onTouchesDown(({ allTouches: [touch] }, manager) => {
@@ -51,8 +43,16 @@ export function useDialDrag(size: number, isEnabled: boolean): DialDrag {
       if (!touch || !isOnRing(touch, size)) manager.fail();
     })
     .onTouchesMove((_event, manager) => manager.activate())
-    .onUpdate(({ x, y }) => scheduleOnRN(handleMove, { x, y }))
-    .onFinalize(() => scheduleOnRN(handleRelease));
+    .onUpdate((touch) => {
+      const minutes = getDialMinutes(touch, size, draggedMin.get());
+      if (minutes !== draggedMin.get()) scheduleOnRN(showDraft, minutes);
+      draggedMin.set(minutes);
+    })
+    .onFinalize(() => {
+      const minutes = draggedMin.get();
+      if (minutes !== null) scheduleOnRN(saveFocusMin, minutes);
+      draggedMin.set(null);
+    });
 
   return { gesture, focusMin: draft?.minutes ?? storedMin, saveFocusMin };
 }

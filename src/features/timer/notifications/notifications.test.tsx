@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services';
 import { setAppState, settle, suspendApp } from '@test/time';
-import { getClock, pressControl, runFocus } from '@test/timerScreen';
+import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
 
 import { strings } from '../strings';
 
@@ -24,7 +24,7 @@ async function respond(notifier, { action, subject }) {
 describe('schedule', () => {
   test('acceptance 3: in the background the warning arrives, then the completion', async () => {
     const { services } = await renderApp({ now, settings: { warningOn: true, warningLeadMin: 2 } });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
     await setAppState('background');
     jest.setSystemTime(parseTime('10:25'));
 
@@ -36,8 +36,8 @@ describe('schedule', () => {
 
   test('is cancelled by a pause', async () => {
     const { services } = await renderApp({ now });
-    await pressControl('Start focus');
-    await pressControl('Pause');
+    await pressTimerControl('Start focus');
+    await pressTimerControl('Pause');
 
     expect(services.notifier.scheduled).toEqual([]);
   });
@@ -55,7 +55,7 @@ describe('schedule', () => {
   test('a refusal by the system is reported', async () => {
     const { services } = await renderApp({ now });
     services.notifier.schedule = () => Promise.reject(new Error('Alarm limit reached'));
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
 
     expect(screen.getByText(strings.notifications.failed)).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('schedule', () => {
 describe('permission', () => {
   test('acceptance 12: when denied, the banner shows and the timer runs', async () => {
     await renderApp({ now, services: createServicesWithPermission('denied') });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(getClock()).toHaveTextContent('24:59');
@@ -79,7 +79,7 @@ describe('permission', () => {
 
   test('granting it in the system settings schedules the running phase', async () => {
     const { services } = await renderApp({ now, services: createServicesWithPermission('denied') });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
     services.notifier.permission = 'granted';
     await suspendApp(10_000);
 
@@ -90,7 +90,7 @@ describe('permission', () => {
     const services = createServicesWithPermission('undetermined');
     services.notifier.requestPermission = jest.fn(() => new Promise(() => {}));
     await renderApp({ now, services });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
 
     expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
     expect(getClock()).toHaveTextContent('24:59');
@@ -110,7 +110,7 @@ describe('actions', () => {
 
   test('Start focus launches a killed app and starts the next focus', async () => {
     const { services } = await renderApp({ now });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
     const breakCompletion = services.notifier.scheduled.at(-1);
     screen.unmount();
     services.notifier.respond(breakCompletion);
@@ -122,7 +122,7 @@ describe('actions', () => {
   test('Start break from an earlier cycle does nothing', async () => {
     const { services } = await renderApp({ now, settings: { autoAdvance: false } });
     await runFocus(25);
-    await pressControl('Skip');
+    await pressTimerControl('Skip');
     await runFocus(25);
     await respond(services.notifier, services.notifier.delivered[0]);
 

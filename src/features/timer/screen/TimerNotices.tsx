@@ -2,6 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 
+import { useSettings } from '@/features/preferences/useSettings';
 import { Banner } from '@/shared/components/Banner';
 import { useServices } from '@/shared/services/services';
 
@@ -17,6 +18,7 @@ export function TimerNotices({
 }: PermissionControl): ReactElement {
   const { notifier } = useServices();
   const { isFromOtherDevice } = useTimerState();
+  const { syncOn } = useSettings();
   // After a first refusal, Android still allows the prompt.
   const isRefused = permission === 'denied' || (permission === 'undetermined' && wasRequested);
   const permissionAction =
@@ -35,7 +37,9 @@ export function TimerNotices({
           action={permissionAction}
         />
       )}
-      {isFromOtherDevice && <Banner icon={MonitorSmartphone} message={strings.otherDevice} />}
+      {syncOn && isFromOtherDevice && (
+        <Banner icon={MonitorSmartphone} message={strings.otherDevice} />
+      )}
     </>
   );
 }

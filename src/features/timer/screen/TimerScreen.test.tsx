@@ -5,7 +5,7 @@ import { sessions } from '@/shared/database/schema';
 import { buildSession, buildTag } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { advanceTime, settle, suspendApp } from '@test/time';
-import { getClock, pressControl, runFocus } from '@test/timerScreen';
+import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
 
 import * as goalCard from './GoalCard';
 
@@ -20,7 +20,7 @@ describe('countdown', () => {
   test('acceptance 4: a pause at 10:00 resumes from 10:00 three minutes later', async () => {
     await renderApp({ now });
     await runFocus(15);
-    await pressControl('Pause');
+    await pressTimerControl('Pause');
     await suspendApp(3 * MINUTE_MS);
     fireEvent.press(screen.getByRole('button', { name: 'Resume' }));
     await settle();
@@ -42,7 +42,7 @@ describe('countdown', () => {
 
   test('ticks write nothing', async () => {
     const { database } = await renderApp({ now });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
     const write = jest.spyOn(database, 'write');
     await advanceTime(65_000);
 
@@ -52,7 +52,7 @@ describe('countdown', () => {
   test('ticks do not render the rest of the screen', async () => {
     const renderGoalCard = jest.spyOn(goalCard, 'GoalCard');
     await renderApp({ now });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
     const renderCount = renderGoalCard.mock.calls.length;
     await advanceTime(20_000);
 
@@ -62,8 +62,8 @@ describe('countdown', () => {
 
   test('+5 min lengthens the running phase', async () => {
     await renderApp({ now });
-    await pressControl('Start focus');
-    await pressControl('Add 5 minutes');
+    await pressTimerControl('Start focus');
+    await pressTimerControl('Add 5 minutes');
 
     expect(getClock()).toHaveTextContent('29:58');
   });
@@ -91,7 +91,7 @@ describe('countdown', () => {
   test('a failed write leaves the timer idle and says so', async () => {
     const { services } = await renderApp({ now });
     services.databaseFaults.failWrites = true;
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
 
     expect(screen.getByText(/couldn’t save/i)).toBeOnTheScreen();
     expect(getClock()).toHaveTextContent('25:00');
@@ -102,17 +102,17 @@ describe('stop', () => {
   test('keeps the timer running until it is confirmed', async () => {
     await renderApp({ now });
     await runFocus(5);
-    await pressControl('Stop');
-    await pressControl('Keep going');
+    await pressTimerControl('Stop');
+    await pressTimerControl('Keep going');
 
     expect(getClock()).toHaveTextContent('19:58');
   });
 
   test('says that a focus under a minute was discarded', async () => {
     await renderApp({ now });
-    await pressControl('Start focus');
-    await pressControl('Stop');
-    await pressControl('Stop focus');
+    await pressTimerControl('Start focus');
+    await pressTimerControl('Stop');
+    await pressTimerControl('Stop focus');
 
     expect(screen.getByText('Under a minute, so it wasn’t saved')).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe('stop', () => {
   test('closes its dialog when the phase completes', async () => {
     await renderApp({ now });
     await runFocus(24);
-    await pressControl('Stop');
+    await pressTimerControl('Stop');
     await suspendApp(MINUTE_MS);
 
     expect(screen.queryByText(/Stop this focus|End this break/)).toBeNull();
@@ -177,9 +177,9 @@ describe('completion', () => {
   test('offers a note on the finished focus during the break', async () => {
     const { database } = await renderApp({ now });
     await runFocus(25);
-    await pressControl('Add note');
+    await pressTimerControl('Add note');
     fireEvent.changeText(screen.getByLabelText('Note'), 'Chapter 3');
-    await pressControl('Save note');
+    await pressTimerControl('Save note');
 
     expect(await listSessions(database)).toMatchObject([
       { phase: 'focus', note: 'Chapter 3' },
@@ -212,7 +212,7 @@ describe('tag', () => {
       tags: [tag],
       settings: { selectedTagId: tag.id },
     });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
 
     expect(await listSessions(database)).toMatchObject([{ tagId: expectedTagId }]);
   });
@@ -221,11 +221,11 @@ describe('tag', () => {
 describe('screen', () => {
   test('hides the clock after a few seconds of focus, until a tap', async () => {
     await renderApp({ now, settings: { hideClockOn: true } });
-    await pressControl('Start focus');
+    await pressTimerControl('Start focus');
     await advanceTime(5000);
     expect(screen.queryByTestId('timer-clock')).toBeNull();
 
-    await pressControl('Show the clock and controls');
+    await pressTimerControl('Show the clock and controls');
     expect(getClock()).toBeOnTheScreen();
   });
 
@@ -237,7 +237,7 @@ describe('screen', () => {
     async (keepAwakeOn, expected) => {
       const useKeepAwake = jest.spyOn(keepAwake, 'useKeepAwake');
       await renderApp({ now, settings: { keepAwakeOn } });
-      await pressControl('Start focus');
+      await pressTimerControl('Start focus');
 
       expect(useKeepAwake.mock.calls.length > 0).toBe(expected);
     },
