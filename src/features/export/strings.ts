@@ -68,6 +68,6 @@ export const strings = {
       hours: 'Hours',
     },
     total: 'Total',
-    footnote: 'Durations are hours:minutes:seconds and exclude pauses and breaks.',
+    durationNote: 'Durations are hours:minutes:seconds and exclude pauses and breaks.',
   },
 } as const;

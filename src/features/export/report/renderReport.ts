@@ -99,7 +99,6 @@ export async function renderReport(
     ${renderChart(bars, unit, summary.tags)}
     ${renderTagTable(summary)}
     ${table}
-    <p class="remark">${text.footnote}</p>
   </body>
 </html>`.source;
 }

@@ -25,7 +25,7 @@ export function renderStyles({ widthPt, heightPt }: PageSize): Markup {
     .masthead { display: flex; justify-content: space-between; color: ${textSecondary}; }
     .brand { color: ${focusAccent}; font-weight: 700; letter-spacing: 1.2pt; text-transform: uppercase; }
     h1 { margin-top: 14pt; font-size: 24pt; line-height: 1.2; letter-spacing: -0.5pt; }
-    h2 { margin: 22pt 0 6pt; font-size: 12pt; break-after: avoid; }
+    h2 { margin: 18pt 0 6pt; font-size: 12pt; break-after: avoid; }
     .period { margin-top: 2pt; font-size: 12pt; color: ${textSecondary}; }
     .figures { display: flex; margin-top: 18pt; border: 1pt solid ${hairline}; border-radius: 8pt; }
     .figure { flex: 1; padding: 10pt 12pt; color: ${textSecondary}; }
@@ -55,7 +55,6 @@ export function renderStyles({ widthPt, heightPt }: PageSize): Markup {
     .new-day .date { font-weight: 700; }
     .same-day td { border-top: none; }
     .same-day .date, .status, .remark { color: ${textSecondary}; }
-    .remark { margin: 6pt 0; }
-    h2 + .remark { break-after: avoid; }
+    .remark { margin: -4pt 0 4pt; break-after: avoid; }
   </style>`;
 }

@@ -115,6 +115,7 @@ export async function renderSessionTable(
     (heading) => markup`<th>${heading}</th>`,
   );
   return markup`<h2>${strings.report.sessions}</h2>
+    <p class="remark">${strings.report.durationNote}</p>
     <table class="sessions">
       <thead><tr>${headings}<th class="number">${columns.duration}</th></tr></thead>
       <tbody>
