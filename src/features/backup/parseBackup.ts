@@ -78,10 +78,8 @@ async function readJson(file: PickedFile, onProgress: ProgressListener): Promise
   if (file.sizeBytes > MAX_BACKUP_BYTES) throw new RefusedFileError(refusals.tooLarge);
   const text = await decodeUtf8(await file.readBytes(), onProgress);
   if (text === null || !hasBackupSignature(text)) {
-    const isCsv =
-      /\.[ct]sv$/i.test(file.name) ||
-      /^[^{[\n]*[,;\t].*[,;\t].*[\r\n]/.test(text?.slice(0, 1000) ?? '');
-    if (isCsv) throw new RefusedFileError(refusals.csv, { isMisdirected: true });
+    if (isCsvFile(file.name, text ?? ''))
+      throw new RefusedFileError(refusals.csv, { isMisdirected: true });
     throw new RefusedFileError(text === null ? refusals.notUtf8 : refusals.notBackup);
   }
   try {
@@ -89,6 +87,12 @@ async function readJson(file: PickedFile, onProgress: ProgressListener): Promise
   } catch {
     throw new RefusedFileError(refusals.truncated);
   }
+}
+
+function isCsvFile(fileName: string, text: string): boolean {
+  const [firstLine = ''] = text.slice(0, 1000).split('\n');
+  const isHeader = !/^\s*[{[]/.test(firstLine) && firstLine.split(/[,;\t]/).length > 2;
+  return isHeader || /\.[ct]sv$/i.test(fileName);
 }
 
 function validate<Value>(

@@ -25,6 +25,8 @@ interface CsvRecord {
 export class CsvQuoteError extends RefusedFileError {}
 
 const WINDOW_LENGTH = 64 * 1024;
+/** Bounds the blank rows too. A spreadsheet can pad a file with them up to its own last row. */
+const MAX_ROW_NUMBER = 2 ** 20 + 1;
 
 /** Parses the complete records in a window of `text` that starts at `offset`: at least one. */
 export function parseWindow(text: string, offset: number, dialect: CsvDialect): CsvRecord[] {
@@ -63,7 +65,9 @@ export async function readCsvRows(
       if (hasQuoteError) throw new CsvQuoteError(refusals.unclosedQuote(rowNumber));
       if (rowNumber > headerRowNumber && !cells.every(isBlank)) rows.push({ rowNumber, cells });
     }
-    if (rows.length > MAX_ROW_COUNT) throw new RefusedFileError(refusals.tooManyRows);
+    if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
+      throw new RefusedFileError(refusals.tooManyRows);
+    }
     offset = records.at(-1)?.endOffset ?? text.length;
     onProgress?.(offset / text.length);
   }
