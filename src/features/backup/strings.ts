@@ -21,8 +21,7 @@ export const strings = {
     restore: {
       title: 'Restore',
       detail: 'From a backup file',
-      message:
-        'A backup is merged with what’s on this device, and the latest version of each session is kept. You’ll see what changes first.',
+      message: 'Merge a backup with what’s on this device. You’ll see what changes first.',
       action: 'Choose a backup',
     },
     privacy: 'A backup isn’t encrypted and includes your notes, so keep it somewhere private.',

@@ -7,7 +7,7 @@ import { useServices } from '../services/services';
 import type { PickedFile } from '../services/files';
 import { RefusedFileError } from './RefusedFileError';
 
-export interface FileJobText {
+interface FileJobText {
   label: string;
   failureTitle: string;
   failureMessage: string;

@@ -10,12 +10,11 @@ import { useState, type ReactElement } from 'react';
 import { getWholeMinutes } from '@/features/sessions/session';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
-import { Columns } from '@/shared/components/Columns';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
-import { StackScreen } from '@/shared/components/StackScreen';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import type { IconComponent } from '@/shared/components/types';
+import { FileStepScreen } from '@/shared/files/FileStepScreen';
 import { FileSummaryCard, formatDateSpan } from '@/shared/files/FileSummaryCard';
 import { strings as fileStrings } from '@/shared/files/strings';
 import { formatDate } from '@/shared/format/date';
@@ -57,66 +56,58 @@ export function PreviewStep({
   const changes = COUNT_ICONS.filter(([kind]) => sessionCounts[kind] > 0);
 
   return (
-    <StackScreen
+    <FileStepScreen
       title={strings.title}
-      parentHref="/settings"
-      wide
-      footer={<Button label={text.confirm} onPress={() => onConfirm(includesSettings)} />}
+      summary={
+        <FileSummaryCard
+          icon={Archive}
+          source={text.source}
+          fileName={fileName}
+          headline={strings.countSessions(sessionCount)}
+          caption={
+            sessionCount > 0 ? formatDateSpan(firstStartedAt, lastStartedAt) : text.noSessions
+          }
+          figures={[
+            {
+              label: text.focusTime,
+              value: formatDuration(focusMin),
+              spokenValue: formatSpokenDuration(focusMin),
+            },
+            { label: text.tags, value: formatNumber(preview.tagCount) },
+            { label: text.createdAt, value: formatDate(backup.createdAt) },
+          ]}
+        />
+      }
+      button={<Button label={text.confirm} onPress={() => onConfirm(includesSettings)} />}
     >
-      <Columns
-        start={
-          <FileSummaryCard
-            icon={Archive}
-            source={text.source}
-            fileName={fileName}
-            headline={strings.countSessions(sessionCount)}
-            caption={
-              sessionCount > 0 ? formatDateSpan(firstStartedAt, lastStartedAt) : text.noSessions
-            }
-            figures={[
-              {
-                label: text.focusTime,
-                value: formatDuration(focusMin),
-                spokenValue: formatSpokenDuration(focusMin),
-              },
-              { label: text.tags, value: formatNumber(preview.tagCount) },
-              { label: text.createdAt, value: formatDate(backup.createdAt) },
-            ]}
-          />
-        }
-        end={
-          <>
-            {changes.length > 0 && (
-              <Section title={text.changes}>
-                {changes.map(([kind, icon]) => (
-                  <Row
-                    key={kind}
-                    icon={icon}
-                    {...text.counts[kind]}
-                    value={formatNumber(sessionCounts[kind])}
-                  />
-                ))}
-              </Section>
-            )}
-            {omittedTagCount > 0 && <Banner message={text.omittedTags(omittedTagCount)} />}
-            <Section footer={preview.includesSettings ? undefined : text.newerSettings}>
-              <SwitchRow
-                icon={Settings}
-                title={text.settings}
-                subtitle={text.settingsHint}
-                value={includesSettings}
-                onChange={setIncludesSettings}
-              />
-            </Section>
-            <Button
-              label={fileStrings.chooseAnotherFile}
-              variant="text"
-              size="small"
-              onPress={onPickFile}
+      {changes.length > 0 && (
+        <Section title={text.changes}>
+          {changes.map(([kind, icon]) => (
+            <Row
+              key={kind}
+              icon={icon}
+              {...text.counts[kind]}
+              value={formatNumber(sessionCounts[kind])}
             />
-          </>
-        }
+          ))}
+        </Section>
+      )}
+      {omittedTagCount > 0 && <Banner message={text.omittedTags(omittedTagCount)} />}
+      <Section footer={preview.includesSettings ? undefined : text.newerSettings}>
+        <SwitchRow
+          icon={Settings}
+          title={text.settings}
+          subtitle={text.settingsHint}
+          value={includesSettings}
+          onChange={setIncludesSettings}
+        />
+      </Section>
+      <Button
+        label={fileStrings.chooseAnotherFile}
+        variant="text"
+        size="small"
+        onPress={onPickFile}
       />
-    </StackScreen>
+    </FileStepScreen>
   );
 }

@@ -10,11 +10,10 @@ import { usePremium } from '@/features/billing/usePremium';
 import { getWholeMinutes } from '@/features/sessions/session';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
-import { Columns } from '@/shared/components/Columns';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
-import { StackScreen } from '@/shared/components/StackScreen';
 import type { IconComponent } from '@/shared/components/types';
+import { FileStepScreen } from '@/shared/files/FileStepScreen';
 import { FileSummaryCard, formatDateSpan } from '@/shared/files/FileSummaryCard';
 import { strings as fileStrings } from '@/shared/files/strings';
 import { formatDate } from '@/shared/format/date';
@@ -55,11 +54,10 @@ export function PreviewStep({ onConfirm, onPickFile, ...preview }: PreviewStepPr
   const adjustments = listAdjustments(plan);
 
   return (
-    <StackScreen
+    <FileStepScreen
       title={strings.title}
-      parentHref="/settings"
-      wide
-      footer={
+      summary={<Summary {...preview} />}
+      button={
         hasSessions ? (
           <Button label={strings.preview.confirm(plan.sessions.length)} onPress={onConfirm} />
         ) : (
@@ -67,36 +65,25 @@ export function PreviewStep({ onConfirm, onPickFile, ...preview }: PreviewStepPr
         )
       }
     >
-      <Columns
-        start={
-          <>
-            <Summary {...preview} />
-            {adjustments.length > 0 && (
-              <Section title={strings.preview.adjustments}>
-                {adjustments.map(({ kind, title, detail }) => (
-                  <Row key={kind} icon={ADJUSTMENT_ICONS[kind]} title={title} subtitle={detail} />
-                ))}
-              </Section>
-            )}
-          </>
-        }
-        end={
-          <>
-            {parsed.skippedRows.length > 0 && <SkippedRows rows={parsed.skippedRows} />}
-            {hasSessions && <SampleSessions plan={plan} />}
-            {hasSessions && !isPremium && <Banner message={strings.preview.freePlan} />}
-            {hasSessions && (
-              <Button
-                label={fileStrings.chooseAnotherFile}
-                variant="text"
-                size="small"
-                onPress={onPickFile}
-              />
-            )}
-          </>
-        }
-      />
-    </StackScreen>
+      {adjustments.length > 0 && (
+        <Section title={strings.preview.adjustments}>
+          {adjustments.map(({ kind, title, detail }) => (
+            <Row key={kind} icon={ADJUSTMENT_ICONS[kind]} title={title} subtitle={detail} />
+          ))}
+        </Section>
+      )}
+      {parsed.skippedRows.length > 0 && <SkippedRows rows={parsed.skippedRows} />}
+      {hasSessions && <SampleSessions plan={plan} />}
+      {hasSessions && !isPremium && <Banner message={strings.preview.freePlan} />}
+      {hasSessions && (
+        <Button
+          label={fileStrings.chooseAnotherFile}
+          variant="text"
+          size="small"
+          onPress={onPickFile}
+        />
+      )}
+    </FileStepScreen>
   );
 }
 

@@ -7,11 +7,10 @@ import TreePine from 'lucide-react-native/icons/tree-pine';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/shared/components/Button';
-import { Columns } from '@/shared/components/Columns';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
-import { StackScreen } from '@/shared/components/StackScreen';
+import { FileStepScreen } from '@/shared/files/FileStepScreen';
 
 import type { ImportReceipt } from '../importRepository';
 import { strings } from '../strings';
@@ -35,42 +34,36 @@ export function StartStep({ onPickFile, onUndo }: StartStepProps): ReactElement 
   const text = strings.start;
 
   return (
-    <StackScreen
+    <FileStepScreen
       title={strings.title}
-      parentHref="/settings"
-      wide
-      footer={<Button label={text.chooseFile} onPress={onPickFile} />}
-    >
-      <Columns
-        start={
-          lastImport ? (
-            <Section title={text.lastImport}>
-              <Row
-                title={strings.countSessions(lastImport.sessionIds.length)}
-                subtitle={text.lastImportSource(lastImport.source)}
-                trailing={
-                  <Button
-                    label={text.undo}
-                    accessibilityLabel={strings.done.undo}
-                    variant="tinted"
-                    size="small"
-                    onPress={() => onUndo(lastImport)}
-                  />
-                }
-              />
-            </Section>
-          ) : (
-            <EmptyState icon={FileUp} title={text.heading} message={text.message} />
-          )
-        }
-        end={
-          <Section title={text.sourcesTitle} footer={text.limits}>
-            {SOURCES.map((source) => (
-              <Row key={source.title} {...source} />
-            ))}
+      summary={
+        lastImport ? (
+          <Section title={text.lastImport}>
+            <Row
+              title={strings.countSessions(lastImport.sessionIds.length)}
+              subtitle={text.lastImportSource(lastImport.source)}
+              trailing={
+                <Button
+                  label={text.undo}
+                  accessibilityLabel={strings.done.undo}
+                  variant="tinted"
+                  size="small"
+                  onPress={() => onUndo(lastImport)}
+                />
+              }
+            />
           </Section>
-        }
-      />
-    </StackScreen>
+        ) : (
+          <EmptyState icon={FileUp} title={text.heading} message={text.message} />
+        )
+      }
+      button={<Button label={text.chooseFile} onPress={onPickFile} />}
+    >
+      <Section title={text.sourcesTitle} footer={text.limits}>
+        {SOURCES.map((source) => (
+          <Row key={source.title} {...source} />
+        ))}
+      </Section>
+    </FileStepScreen>
   );
 }
