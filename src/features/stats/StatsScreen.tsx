@@ -18,6 +18,7 @@ import { StatsFilterChip } from './components/StatsFilterChip';
 import { StatTiles } from './components/StatTiles';
 import { usePeriodSelection } from './hooks/usePeriodSelection';
 import { usePeriodStats } from './hooks/usePeriodStats';
+import { useStreaks } from './hooks/useStreaks';
 import { PERIODS } from './rules/periods';
 import type { RunningFocus } from './runningFocus';
 import { strings } from './strings';
@@ -31,7 +32,7 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
     isError,
     retry,
   } = usePeriodStats(selection.period, selection.range, runningFocus);
-
+  const streaks = useStreaks(runningFocus);
   const { isShort } = useWindowLayout();
   // A phone in landscape has width to spare in the header, and no height below it.
   const periodControl = (
@@ -60,7 +61,7 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
             ) : (
               <PeriodCard selection={selection} stats={stats} runningFocus={runningFocus} />
             )}
-            <StatTiles totals={stats.totals} runningFocus={runningFocus} />
+            <StatTiles totals={stats.totals} streaks={streaks} />
           </>
         }
         end={<PremiumCards stats={stats} runningFocus={runningFocus} />}

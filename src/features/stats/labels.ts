@@ -14,13 +14,7 @@ import {
   type Period,
 } from './rules/periods';
 import type { Bar } from './rules/periodSummary';
-import {
-  countFinished,
-  findPeakIndex,
-  getCompletionRate,
-  toWholeMinutes,
-  type FocusTotals,
-} from './rules/totals';
+import { findPeakIndex, getCompletionRate, toWholeMinutes, type FocusTotals } from './rules/totals';
 import { strings } from './strings';
 
 const DAY_LABEL_INTERVAL = 7;
@@ -148,11 +142,7 @@ export function describeRecommendation(recommendation: Recommendation): {
     return { title: droppingTrend.title, message };
   }
   const { totals } = recommendation;
-  const rate = [
-    totals.completedCount,
-    countFinished(totals),
-    formatCompletionRate(totals),
-  ] as const;
+  const rate = [totals.completedCount, totals.finishedCount, formatCompletionRate(totals)] as const;
   if (recommendation.kind === 'bestHour') {
     return {
       title: bestHour.title(formatHour(recommendation.hour)),

@@ -22,7 +22,7 @@ import {
   listTagTotals,
 } from './statsRepository';
 
-const CHUNK_DURATION_MS = 1000 * DAY_MS;
+const CHUNK_DURATION_MS = 2000 * DAY_MS;
 const CHUNK_SESSION_COUNT = 1000;
 
 /** Leaves out the sessions that start after `today`. */

@@ -99,8 +99,8 @@ export async function listTagTotals(tx: Transaction, buckets: TimeRange[]): Prom
           'tagId', ${sessions.tagId},
           'focusSec', sum(${sessions.actualSec}),
           'sessionCount', count(*),
-          'completedCount', sum(${sessions.status} = 'completed'),
-          'abandonedCount', sum(${sessions.status} = 'abandoned')
+          'finishedCount', count(*),
+          'completedCount', sum(${sessions.status} = 'completed')
         ) as totals
         from ${sessions}
         where ${IS_FINISHED_FOCUS}

@@ -70,6 +70,7 @@ export const strings = {
   byTag: {
     title: 'By tag',
     untagged: 'Untagged',
+    noTags: 'Choose a tag on the Timer to see where your time goes.',
     locked: 'Tag your sessions to see where the time goes, and filter every chart.',
     showAll: (count: number): string => `Show all ${count}`,
     showFewer: 'Show fewer',
@@ -140,9 +141,9 @@ export const strings = {
         `You completed ${completedCount} of the ${finishedCount} sessions you started in that hour (${percent}), your best rate of the last ${RATE_DAY_COUNT} days.`,
     },
     droppingTrend: {
-      title: 'Pick the pace back up',
+      title: 'Fit in one more session',
       evidence: (percent: string, gap: string): string =>
-        `You’re ${percent} behind this time last week, a gap of ${gap}. One session is a good start.`,
+        `You’re ${percent} behind this time last week, a gap of ${gap}.`,
     },
     shorterSessions: {
       title: (minutes: number): string => `Try ${minutes}-minute sessions`,

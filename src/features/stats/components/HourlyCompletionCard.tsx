@@ -10,7 +10,7 @@ import { BarChart } from '../charts/BarChart';
 import { formatCompletionRate, formatHourAxisLabel, formatHourRange } from '../labels';
 import { listChartHours } from '../rules/hourSlices';
 import type { Insights } from '../rules/insights';
-import { countFinished, findPeakIndex, getCompletionRate, type FocusTotals } from '../rules/totals';
+import { findPeakIndex, getCompletionRate, type FocusTotals } from '../rules/totals';
 import { strings } from '../strings';
 import { CardHeader } from './CardHeader';
 import { Headline } from './Headline';
@@ -18,11 +18,12 @@ import { Headline } from './Headline';
 export function HourlyCompletionCard({ hours, recentTotals, bestHour }: Insights): ReactElement {
   const [chosenHour, setChosenHour] = useState<number | null>(null);
   const text = strings.insights.hours;
-  const hasSessions = countFinished(recentTotals) > 0;
+  const hasSessions = recentTotals.finishedCount > 0;
+  const finishedCounts = hours.map((totals) => totals.finishedCount);
   const selectedHour = hasSessions
-    ? (chosenHour ?? bestHour ?? findPeakIndex(hours.map(countFinished)))
+    ? (chosenHour ?? bestHour ?? findPeakIndex(finishedCounts))
     : null;
-  const chartHours = listChartHours(hours.map(countFinished));
+  const chartHours = listChartHours(finishedCounts);
   const selectedIndex = chartHours.findIndex((hour) => hour === selectedHour);
   const bars = chartHours.map((hour) => {
     const totals = hours[hour]!;
@@ -66,8 +67,8 @@ export function HourlyCompletionCard({ hours, recentTotals, bestHour }: Insights
 /** "86%" and "6 of 7 completed". */
 function describeRate(totals: FocusTotals): string[] {
   const { completed, noSessions } = strings.insights.hours;
-  if (countFinished(totals) === 0) return [noSessions];
-  return [formatCompletionRate(totals), completed(totals.completedCount, countFinished(totals))];
+  if (totals.finishedCount === 0) return [noSessions];
+  return [formatCompletionRate(totals), completed(totals.completedCount, totals.finishedCount)];
 }
 
 const styles = StyleSheet.create({

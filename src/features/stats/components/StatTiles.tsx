@@ -11,10 +11,9 @@ import { formatNumber } from '@/shared/format/number';
 import { iconSize, spacing, useTheme } from '@/shared/theme';
 
 import { useStatsFilter } from '../hooks/useStatsFilter';
-import { useStreaks } from '../hooks/useStreaks';
 import { formatCompletionRate } from '../labels';
-import { countFinished, type FocusTotals } from '../rules/totals';
-import type { RunningFocus } from '../runningFocus';
+import type { Streaks } from '../rules/streaks';
+import type { FocusTotals } from '../rules/totals';
 import { strings } from '../strings';
 
 /** At the default font size. Tiles wrap onto more rows as the text grows. */
@@ -22,11 +21,11 @@ const MIN_TILE_WIDTH = 84;
 
 interface StatTilesProps {
   totals: FocusTotals;
-  runningFocus: RunningFocus | null;
+  /** Undefined while they load. */
+  streaks: Streaks | undefined;
 }
 
-export function StatTiles({ totals, runningFocus }: StatTilesProps): ReactElement {
-  const streaks = useStreaks(runningFocus);
+export function StatTiles({ totals, streaks }: StatTilesProps): ReactElement {
   const { isFiltered } = useStatsFilter();
   const text = strings.tiles;
   const rate = formatCompletionRate(totals);
@@ -45,7 +44,7 @@ export function StatTiles({ totals, runningFocus }: StatTilesProps): ReactElemen
           icon={CircleCheck}
           label={text.completion}
           value={rate}
-          spokenText={`${text.completionLabel}: ${countFinished(totals) > 0 ? rate : text.noCompletion}`}
+          spokenText={`${text.completionLabel}: ${totals.finishedCount > 0 ? rate : text.noCompletion}`}
         />
         <Tile
           icon={Flame}

@@ -49,6 +49,11 @@ export function TagBreakdownCard({ stats }: { stats: PeriodStats }): ReactElemen
           </Text>
         </View>
       ))}
+      {stats.tagShares.every(({ tag }) => tag === null) && (
+        <Text variant="footnote" color="textSecondary">
+          {strings.byTag.noTags}
+        </Text>
+      )}
       {rows.length > COLLAPSED_ROW_COUNT && (
         <Button
           variant="text"

@@ -63,7 +63,7 @@ describe('best hour', () => {
     const sessions = [...buildHour(8, 4), ...buildHour(9, 3, 2), ...buildHour(10, 4, 1)];
     expect(findRecommendation('bestHour', sessions)).toMatchObject({
       hour: 10,
-      totals: { completedCount: 4, abandonedCount: 1 },
+      totals: { completedCount: 4, finishedCount: 5 },
     });
   });
 

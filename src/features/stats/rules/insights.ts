@@ -12,7 +12,6 @@ import {
   type WeekStart,
 } from './periods';
 import {
-  countFinished,
   getCompletionRate,
   sumEntries,
   sumTotals,
@@ -85,7 +84,7 @@ function findBestHour(hours: FocusTotals[]): number | null {
   const [best] = hours
     .map((totals, hour) => ({
       hour,
-      count: countFinished(totals),
+      count: totals.finishedCount,
       rate: getCompletionRate(totals) ?? 0,
     }))
     .filter(({ count, rate }) => count >= MIN_BEST_HOUR_SESSION_COUNT && rate > 0)

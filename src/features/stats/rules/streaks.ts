@@ -18,19 +18,26 @@ const MAX_CONSECUTIVE_GAP_MS = 1.5 * DAY_MS;
 /** Safely below the length of any day, including one that a clock change shortens. */
 const MIN_DAY_LENGTH_MS = 20 * HOUR_MS;
 
-/** Adds sessions given as parallel arrays. In start order, most share the previous one's day. */
+/** Adds sessions given as parallel arrays. Consecutive ones of a day share one calendar lookup. */
 export function addToDailyFocus(
   dailyFocus: DailyFocus,
   startTimes: number[],
   durationsSec: number[],
 ): void {
-  let day = Infinity;
-  for (let index = 0; index < startTimes.length; index += 1) {
-    const startedAt = startTimes[index]!;
-    if (startedAt < day || startedAt >= day + MIN_DAY_LENGTH_MS) {
-      day = startOfDay(startedAt).getTime();
-    }
-    dailyFocus.set(day, (dailyFocus.get(day) ?? 0) + durationsSec[index]!);
+  let index = 0;
+  while (index < startTimes.length) {
+    const day = startOfDay(startTimes[index]!).getTime();
+    const certainDayEnd = day + MIN_DAY_LENGTH_MS;
+    let focusSec = dailyFocus.get(day) ?? 0;
+    do {
+      focusSec += durationsSec[index]!;
+      index += 1;
+    } while (
+      index < startTimes.length &&
+      startTimes[index]! >= day &&
+      startTimes[index]! < certainDayEnd
+    );
+    dailyFocus.set(day, focusSec);
   }
 }
 

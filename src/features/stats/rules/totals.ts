@@ -5,10 +5,11 @@ import { isInRange } from './periods';
 
 export interface FocusTotals {
   focusSec: number;
-  /** Includes the running session, which is neither completed nor abandoned. */
+  /** Includes the running session. */
   sessionCount: number;
+  /** Completed or abandoned. */
+  finishedCount: number;
   completedCount: number;
-  abandonedCount: number;
 }
 
 export function toTotals({ actualSec, status }: FocusEntry): FocusTotals {
@@ -16,17 +17,17 @@ export function toTotals({ actualSec, status }: FocusEntry): FocusTotals {
     focusSec: actualSec,
     sessionCount: 1,
     completedCount: Number(status === 'completed'),
-    abandonedCount: Number(status === 'abandoned'),
+    finishedCount: Number(status === 'completed' || status === 'abandoned'),
   };
 }
 
 export function sumTotals(parts: FocusTotals[]): FocusTotals {
-  const sum = { focusSec: 0, sessionCount: 0, completedCount: 0, abandonedCount: 0 };
+  const sum = { focusSec: 0, sessionCount: 0, completedCount: 0, finishedCount: 0 };
   for (const part of parts) {
     sum.focusSec += part.focusSec;
     sum.sessionCount += part.sessionCount;
     sum.completedCount += part.completedCount;
-    sum.abandonedCount += part.abandonedCount;
+    sum.finishedCount += part.finishedCount;
   }
   return sum;
 }
@@ -36,13 +37,9 @@ export function sumEntries(entries: FocusEntry[], range: TimeRange): FocusTotals
   return sumTotals(entries.filter((entry) => isInRange(entry.startedAt, range)).map(toTotals));
 }
 
-export function countFinished(totals: FocusTotals): number {
-  return totals.completedCount + totals.abandonedCount;
-}
-
 /** From 0 to 1, or null without a finished session. */
 export function getCompletionRate(totals: FocusTotals): number | null {
-  return countFinished(totals) === 0 ? null : totals.completedCount / countFinished(totals);
+  return totals.finishedCount === 0 ? null : totals.completedCount / totals.finishedCount;
 }
 
 export function toWholeMinutes(durationSec: number): number {
