@@ -2,6 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { usePremium } from '@/features/billing/usePremium';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -34,6 +35,8 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
   } = usePeriodStats(selection.period, selection.range, runningFocus);
   const streaks = useStreaks(runningFocus);
   const { isShort } = useWindowLayout();
+  // Balances two columns: locked cards are short, and a short window shows little of the first.
+  const areTilesAtEnd = !usePremium() || isShort;
   // A phone in landscape has width to spare in the header, and no height below it.
   const periodControl = (
     <SegmentedControl
@@ -48,6 +51,7 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
   function renderContent(): ReactElement {
     if (isError) return <ErrorState onRetry={retry} />;
     if (!stats) return <LoadingState />;
+    const tiles = <StatTiles totals={stats.totals} streaks={streaks} />;
     return (
       <Columns
         gap={spacing.md}
@@ -61,10 +65,15 @@ export function StatsScreen({ runningFocus }: { runningFocus: RunningFocus | nul
             ) : (
               <PeriodCard selection={selection} stats={stats} runningFocus={runningFocus} />
             )}
-            <StatTiles totals={stats.totals} streaks={streaks} />
+            {!areTilesAtEnd && tiles}
           </>
         }
-        end={<PremiumCards stats={stats} runningFocus={runningFocus} />}
+        end={
+          <>
+            {areTilesAtEnd && tiles}
+            <PremiumCards stats={stats} runningFocus={runningFocus} />
+          </>
+        }
       />
     );
   }

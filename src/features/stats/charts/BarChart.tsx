@@ -24,7 +24,7 @@ const BAR_WIDTH_RATIO = 0.7;
 const DRAG_THRESHOLD = 8;
 const GUIDE_LABEL_HEIGHT = 38;
 
-export interface ChartBar {
+interface ChartBar {
   /** Null draws a neutral stub, which differs from a value of zero. */
   value: number | null;
   axisLabel: string | undefined;

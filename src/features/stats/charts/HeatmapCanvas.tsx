@@ -21,7 +21,7 @@ interface CellFrame extends Size {
 }
 
 /** The accent's opacity at each level above 0. */
-const LEVEL_OPACITIES = [0.24, 0.46, 0.72, 1];
+const LEVEL_OPACITIES = [0.29, 0.5, 0.74, 1];
 
 /** The colour of each `HeatmapCell.level`. */
 export function listLevelColors({ colors }: Theme): string[] {

@@ -36,7 +36,7 @@ export interface Bar {
   sessionCount: number;
 }
 
-export interface TagShare {
+interface TagShare {
   /** Null for the untagged sessions. */
   tag: Tag | null;
   focusSec: number;
