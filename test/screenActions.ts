@@ -2,17 +2,22 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { settle } from './time';
 
-/** Presses each button in turn. */
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await settle();
-  }
+/** Presses the control and waits for the database work and renders that follow. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
 }
 
-export async function selectOption(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await settle();
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(name);
+}
+
+export function selectOption(name: string): Promise<void> {
+  return pressControl('radio', name);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

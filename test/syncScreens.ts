@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSyncController } from '@/features/sync/engine/syncController';
 import type { Session } from '@/features/sessions/session';
@@ -7,11 +7,11 @@ import { createBilling } from '@/platform/billing';
 import { createFakeAdapter } from '../dev/fakeServer/fakeAdapter';
 import { createTestDatabase } from './database';
 import { insertSessions } from './factories';
-import { pressButton } from './pressControl';
 import { renderApp } from './renderApp';
+import { fillField, pressButton } from './screenActions';
 import { createTestServices, type TestServices } from './services';
 import { EMAIL, fastKeyDerivation, type TestServer } from './syncServer';
-import { advanceTime, settle } from './time';
+import { advanceTime } from './time';
 
 export const PASSPHRASE = 'ripe tomato window';
 
@@ -46,11 +46,6 @@ export async function renderSyncing(
   await pressButton('I’ve saved it');
   await screen.findByText('Up to date');
   return app;
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
 }
 
 /** Starts on the sign-in screen. */

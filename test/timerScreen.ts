@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './pressControl';
+import { pressButton } from './screenActions';
 import { advanceTime, suspendApp } from './time';
 
 /** Presses a Timer control and lets one second pass, which outlasts its double-tap guard. */

@@ -4,7 +4,7 @@ import { sessions } from '@/shared/database/schema';
 import { SECURE_KEYS } from '@/shared/services/storageKeys';
 import { buildSession, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/pressControl';
+import { pressButton } from '@test/screenActions';
 import { renderSignedIn, renderSyncing } from '@test/syncScreens';
 import { EMAIL, TestServer } from '@test/syncServer';
 import { advanceTime, settle, suspendApp } from '@test/time';

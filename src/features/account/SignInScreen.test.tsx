@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/shared/time';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/pressControl';
-import { createConnectedServices, fillField, signIn } from '@test/syncScreens';
+import { fillField, pressButton } from '@test/screenActions';
+import { createConnectedServices, signIn } from '@test/syncScreens';
 import { EMAIL, TestServer } from '@test/syncServer';
 import { advanceTime, suspendApp } from '@test/time';
 

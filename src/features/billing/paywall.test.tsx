@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 import { createTestServices } from '@test/services';
 import { settle, suspendApp } from '@test/time';
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { THEMES } from '@/shared/theme/themes';
 import { DAY_MS } from '@/shared/time';
-import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 import { advanceTime, suspendApp } from '@test/time';
 
 import { createSubscription, expireSubscription, TEST_PLANS } from '../../../dev/fakeBilling';

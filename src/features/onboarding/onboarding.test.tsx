@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/features/preferences/settingsRepository';
-import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
+import { pressButtons } from '@test/screenActions';
 import { createTestServices } from '@test/services';
 
 const CARD_BUTTONS = ['Continue', 'Continue', 'Continue'];
-
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
-}
 
 async function renderFirstLaunch() {
   const services = createTestServices();

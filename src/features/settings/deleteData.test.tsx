@@ -4,9 +4,9 @@ import { readSettings } from '@/features/preferences/settingsRepository';
 import { sessions } from '@/shared/database/schema';
 import { FLAG_KEYS, SECURE_KEYS } from '@/shared/services/storageKeys';
 import { buildSession } from '@test/factories';
-import { pressButton, pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
-import { fillField, renderSignedIn } from '@test/syncScreens';
+import { fillField, pressButton, pressControl } from '@test/screenActions';
+import { renderSignedIn } from '@test/syncScreens';
 import { TestServer } from '@test/syncServer';
 
 const OPTIONS = {

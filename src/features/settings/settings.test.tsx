@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/features/preferences/settingsRepository';
-import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/screenActions';
 import { renderSignedIn } from '@test/syncScreens';
 import { TestServer } from '@test/syncServer';
 import { advanceTime, settle } from '@test/time';

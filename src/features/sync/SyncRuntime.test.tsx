@@ -8,11 +8,10 @@ import { SECURE_KEYS } from '@/shared/services/storageKeys';
 import { MINUTE_MS } from '@/shared/time';
 import { buildSession } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/pressControl';
+import { fillField, pressButton } from '@test/screenActions';
 import {
   createConnectedServices,
   enterPassphrase,
-  fillField,
   PASSPHRASE,
   renderSignedIn,
   renderSyncing,

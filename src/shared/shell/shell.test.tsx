@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as settingsRepository from '@/features/preferences/settingsRepository';
 import * as tagRepository from '@/features/tags/tagRepository';
 import { showToast } from '@/shared/components/toast';
-import { pressButton } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 import { createTestServices } from '@test/services';
 import { advanceTime } from '@test/time';
 

@@ -3,10 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/shared/time';
 import { buildSession, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/pressControl';
+import { fillField, pressButton } from '@test/screenActions';
 import {
   enterPassphrase,
-  fillField,
   PASSPHRASE,
   renderSignedIn,
   renderSyncing,
