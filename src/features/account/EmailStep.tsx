@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +10,7 @@ import { FormColumn } from './FormColumn';
 import { IconHeading } from './IconHeading';
 import { LockoutBanner } from './LockoutBanner';
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { emailFormSchema } from './signInRules';
+import { isEmailShaped, normalizeEmail } from './signInRules';
 import { strings } from './strings';
 import { useLockout, useRequestCode } from './useSignIn';
 
@@ -22,15 +21,15 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const lockout = useLockout(error);
   const hasOwnMessage = isApiError(error, 'invalidRequest') || isApiError(error, 'rateLimited');
 
-  const submitForm = handleSubmit(({ email }) => {
+  const submitForm = handleSubmit((values) => {
     if (isPending) return;
+    const email = normalizeEmail(values.email);
     requestCode(email, {
       onSuccess: () => onCodeSent(email),
       onError(error) {
@@ -47,6 +46,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       <FormTextField
         control={control}
         name="email"
+        rules={{ validate: (email) => isEmailShaped(email) || strings.email.invalid }}
         label={strings.email.label}
         placeholder={strings.email.placeholder}
         hint={strings.email.hint}

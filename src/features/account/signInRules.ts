@@ -1,23 +1,17 @@
-import * as z from 'zod/mini';
-
 import { isApiError } from '@/shared/api/apiError';
 import { SECOND_MS } from '@/shared/time';
-
-import { strings } from './strings';
 
 export const CODE_LENGTH = 6;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
 
-export const emailFormSchema = z.object({
-  // Only the shape is checked here; the server decides which addresses it can send to.
-  email: z
-    .string()
-    .check(
-      z.trim(),
-      z.toLowerCase(),
-      z.regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, strings.email.invalid),
-    ),
-});
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+/** Only the shape is checked here; the server decides which addresses it can send to. */
+export function isEmailShaped(email: string): boolean {
+  return /^[^\s@]+@[^\s@]+\.[^\s@.]+$/.test(normalizeEmail(email));
+}
 
 /** Keeps the digits of typed or pasted text, such as "Your code: 123 456". */
 export function extractCode(text: string): string {

@@ -1,11 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+// Not `MD3LightTheme` or `MD3DarkTheme`: Paper's Babel plugin leaves them in its barrel.
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import type { ThemeName } from './themeName';
 import { THEMES, type Theme } from './themes';
@@ -15,12 +10,12 @@ import { ThemeContext } from './useTheme';
 const PAPER_FONTS = configureFonts({ config: { fontFamily: fontFamily.regular } });
 
 function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: PAPER_FONTS,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.focusAccent,
       onPrimary: colors.onAccent,
       background: colors.background,

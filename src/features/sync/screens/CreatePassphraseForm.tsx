@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -16,7 +15,7 @@ import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { showToast } from '@/shared/components/toast';
 
-import { createPassphraseSchema } from '../passphraseForms';
+import { isPassphraseLongEnough } from '../encryption/passphrase';
 import { strings } from '../strings';
 import { useSetSyncOn, useSyncController } from '../useSync';
 import { usePassphraseInput } from './usePassphraseInput';
@@ -32,7 +31,6 @@ export function CreatePassphraseForm({
   const { inputProps, visibilityButton } = usePassphraseInput('new-password');
   const [isWarningVisible, setIsWarningVisible] = useState(false);
   const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(createPassphraseSchema),
     defaultValues: { passphrase: '', repetition: '' },
   });
   const creation = useMutation({
@@ -61,7 +59,10 @@ export function CreatePassphraseForm({
         {...inputProps}
         control={control}
         name="passphrase"
-        rules={{ deps: 'repetition' }}
+        rules={{
+          deps: 'repetition',
+          validate: (passphrase) => isPassphraseLongEnough(passphrase) || text.tooShort,
+        }}
         label={strings.passphrase.label}
         hint={text.hint}
         trailing={visibilityButton}
@@ -73,6 +74,9 @@ export function CreatePassphraseForm({
         {...inputProps}
         control={control}
         name="repetition"
+        rules={{
+          validate: (repetition, { passphrase }) => repetition === passphrase || text.mismatch,
+        }}
         label={text.repeatLabel}
         enterKeyHint="done"
         onSubmitEditing={() => void showSecondWarning()}

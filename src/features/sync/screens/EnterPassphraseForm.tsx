@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +11,6 @@ import { Button } from '@/shared/components/Button';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { playHaptic } from '@/shared/haptics';
 
-import { enterPassphraseSchema } from '../passphraseForms';
 import { strings } from '../strings';
 import { useSetSyncOn, useSyncController } from '../useSync';
 import { ResetDialog } from './ResetDialog';
@@ -29,7 +27,6 @@ export function EnterPassphraseForm({
   const { inputProps, visibilityButton } = usePassphraseInput('current-password');
   const [isResetVisible, setIsResetVisible] = useState(false);
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(enterPassphraseSchema),
     defaultValues: { passphrase: '' },
   });
   const entry = useMutation({
@@ -57,6 +54,7 @@ export function EnterPassphraseForm({
         {...inputProps}
         control={control}
         name="passphrase"
+        rules={{ required: text.required }}
         label={strings.passphrase.label}
         trailing={visibilityButton}
         enterKeyHint="go"
