@@ -1,4 +1,4 @@
-import { ENTRY_MIN_LIMIT, MAX_NOTE_LENGTH } from '@/features/sessions/session';
+import { ENTRY_MIN_LIMIT } from '@/features/sessions/session';
 import { formatCount } from '@/shared/format/number';
 
 import { FREE_HISTORY_DAY_COUNT } from './historyLimit';
@@ -52,7 +52,6 @@ export const strings = {
     tag: 'Tag',
     note: 'Note',
     notePlaceholder: 'What did you work on?',
-    noteError: `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
     futureError: 'A session can’t end in the future.',
     endNow: 'End it now',
     now: 'now',

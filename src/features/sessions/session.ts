@@ -1,7 +1,7 @@
 import type { sessions } from '@/shared/database/schema';
 import type { SyncedRecord } from '@/shared/database/syncedRecords';
 import type { Limit } from '@/shared/limits';
-import { removeNulCharacters, truncateCodePoints } from '@/shared/text';
+import { countCodePoints, removeNulCharacters, truncateCodePoints } from '@/shared/text';
 import { MINUTE_SEC, SECOND_MS } from '@/shared/time';
 
 export type Session = SyncedRecord<typeof sessions>;
@@ -65,6 +65,10 @@ export function createUnpausedSpan(
     actualSec,
     runningIntervals: [{ startedAt, durationSec: actualSec }],
   };
+}
+
+export function isNoteWithinLimit(note: string): boolean {
+  return countCodePoints(note) <= MAX_NOTE_LENGTH;
 }
 
 export function normalizeNote(note: string): string {

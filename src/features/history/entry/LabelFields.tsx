@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { usePremium } from '@/features/billing/usePremium';
-import { MAX_NOTE_LENGTH } from '@/features/sessions/session';
+import { isNoteWithinLimit, MAX_NOTE_LENGTH } from '@/features/sessions/session';
+import { strings as sessionStrings } from '@/features/sessions/strings';
 import { resolveTag } from '@/features/tags/tagLookup';
 import { TagPickerChip } from '@/features/tags/TagPickerChip';
 import { useTagLookup } from '@/features/tags/useTags';
@@ -13,7 +14,7 @@ import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 
 import { strings } from '../strings';
-import { isNoteWithinLimit, type EntryValues } from './entryRules';
+import type { EntryValues } from './entryRules';
 
 /** The tag and the note. Without premium a stored tag is shown but cannot be changed. */
 export function LabelFields({ control }: { control: Control<EntryValues> }): ReactElement {
@@ -45,7 +46,7 @@ export function LabelFields({ control }: { control: Control<EntryValues> }): Rea
       <FormTextField
         control={control}
         name="note"
-        rules={{ validate: (note) => isNoteWithinLimit(note) || strings.form.noteError }}
+        rules={{ validate: (note) => isNoteWithinLimit(note) || sessionStrings.noteTooLong }}
         label={strings.form.note}
         placeholder={strings.form.notePlaceholder}
         characterLimit={MAX_NOTE_LENGTH}

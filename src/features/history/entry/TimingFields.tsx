@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { useServices } from '@/shared/services/services';
 import { spacing } from '@/shared/theme';
 
 import { strings } from '../strings';
-import { floorToMinute, isEndInFuture, resolveTiming } from './entryRules';
+import { floorToMinute, isEndInFuture, limitStartTime, resolveTiming } from './entryRules';
 import { formatEndTime } from './formatTimeSpan';
 import type { TimingProps } from './TimingNotice';
 
@@ -27,6 +27,7 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
   const { control, setValue } = form;
   const { clock, DateTimePicker } = useServices();
   const today = useToday();
+  const [isStartChosen, setIsStartChosen] = useState(session !== undefined);
   const { field: startField } = useController({
     control,
     name: 'startedAt',
@@ -37,8 +38,16 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
   const timing = resolveTiming({ startedAt: startField.value, minutes }, session);
   const pickerProps = {
     value: startField.value,
-    onChange: (time: number) => startField.onChange(floorToMinute(time)),
+    onChange(time: number): void {
+      setIsStartChosen(true);
+      startField.onChange(floorToMinute(time));
+    },
   };
+
+  /** A new entry's suggested start moves back to fit its minutes; a chosen start never moves. */
+  function fitSuggestedStart(): void {
+    if (!isStartChosen) setValue('startedAt', limitStartTime(form.getValues(), clock.now()));
+  }
 
   return (
     <>
@@ -70,6 +79,7 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
           rules={{
             validate: (_minutes, formValues) =>
               resolveTiming(formValues, session) !== null || strings.form.minutesError,
+            onChange: fitSuggestedStart,
           }}
           label={strings.form.minutes}
           trailing={
@@ -91,9 +101,10 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
                 label={preset}
                 accessibilityLabel={formatSpokenDuration(Number(preset))}
                 selected={preset === minutes}
-                onPress={() =>
-                  setValue('minutes', preset, { shouldDirty: true, shouldValidate: true })
-                }
+                onPress={() => {
+                  setValue('minutes', preset, { shouldDirty: true, shouldValidate: true });
+                  fitSuggestedStart();
+                }}
               />
             ))}
           </View>
@@ -106,5 +117,5 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
 const styles = StyleSheet.create({
   minutes: { gap: spacing.sm },
   endTime: { maxWidth: '65%', paddingRight: 14 },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { getEndTime, type Session } from '@/features/sessions/session';
+import type { Session } from '@/features/sessions/session';
 import { Banner } from '@/shared/components/Banner';
 import { useClockValue } from '@/shared/hooks/useClockValue';
 import { useServices } from '@/shared/services/services';
@@ -10,9 +10,9 @@ import { useServices } from '@/shared/services/services';
 import { strings } from '../strings';
 import { useHistoryStart } from '../useHistoryStart';
 import {
-  floorToMinute,
   isEndInFuture,
   isTimingChanged,
+  limitStartTime,
   resolveTiming,
   type EntryValues,
 } from './entryRules';
@@ -35,7 +35,7 @@ export function TimingNotice({ form, session }: TimingProps): ReactElement | nul
 
   if (isInFuture) {
     const moveEndToNow = (): void => {
-      const latestStart = floorToMinute(startedAt + clock.now() - getEndTime(timing));
+      const latestStart = limitStartTime({ startedAt, minutes }, clock.now(), session);
       form.setValue('startedAt', latestStart, { shouldDirty: true });
     };
     return (

@@ -44,14 +44,29 @@ test('minutes out of range are refused with an inline error', async () => {
   expect(await listSessions()).toEqual([]);
 });
 
-test('an entry that ends in the future is refused until it is moved to end now', async () => {
+test.each([
+  ['a preset', () => pressButtons('45 minutes')],
+  ['typing', () => fillField('Minutes', '45')],
+])('lengthening an entry by %s moves its suggested start back', async (_method, setMinutes) => {
   const { listSessions } = await openAddEntry();
+  await setMinutes();
+  await pressButtons('Save');
+  expect(await listSessions()).toMatchObject([{ startedAt: Date.parse('2026-03-04T09:15') }]);
+});
+
+test('a chosen start with which the entry ends in the future is refused', async () => {
+  const { listSessions } = await openAddEntry();
+  await fillField('Start time', '09:30');
   await pressButtons('45 minutes', 'Save');
   expect(screen.getByText('A session can’t end in the future.')).toBeOnTheScreen();
   expect(await listSessions()).toEqual([]);
+});
 
+test('"End it now" moves an entry out of the future', async () => {
+  const { listSessions } = await openAddEntry();
+  await fillField('Start time', '11:00');
   await pressButtons('End it now', 'Save');
-  expect(await listSessions()).toMatchObject([{ startedAt: Date.parse('2026-03-04T09:15') }]);
+  expect(await listSessions()).toMatchObject([{ startedAt: Date.parse('2026-03-04T09:35') }]);
 });
 
 test('an overlap names the other session and can be saved', async () => {

@@ -3,12 +3,10 @@ import {
   ENTRY_MIN_LIMIT,
   getEndTime,
   getWholeMinutes,
-  MAX_NOTE_LENGTH,
   normalizeNote,
   type Session,
 } from '@/features/sessions/session';
 import type { SessionChanges } from '@/features/sessions/sessionRepository';
-import { countCodePoints } from '@/shared/text';
 import { MINUTE_MS, MINUTE_SEC } from '@/shared/time';
 
 /** The form of both Add entry and Detail. */
@@ -52,10 +50,6 @@ export function parseMinutes(text: string): number | null {
   return minutes >= ENTRY_MIN_LIMIT.min && minutes <= ENTRY_MIN_LIMIT.max ? minutes : null;
 }
 
-export function isNoteWithinLimit(note: string): boolean {
-  return countCodePoints(note) <= MAX_NOTE_LENGTH;
-}
-
 /**
  * The timing that `values` give a new entry or, with `session`, an edited one. Returns null when
  * the minutes are invalid. A new start alone moves the session, with its seconds and pauses.
@@ -79,6 +73,13 @@ export function isTimingChanged(timing: Timing, session?: Session): boolean {
 export function isEndInFuture(values: TimingValues, now: number, session?: Session): boolean {
   const timing = resolveTiming(values, session);
   return timing !== null && isTimingChanged(timing, session) && getEndTime(timing) > now;
+}
+
+/** `values.startedAt`, or the latest start before it with which the session has ended by `now`. */
+export function limitStartTime(values: TimingValues, now: number, session?: Session): number {
+  const timing = resolveTiming(values, session);
+  const excessMs = timing ? Math.max(0, getEndTime(timing) - now) : 0;
+  return floorToMinute(values.startedAt - excessMs);
 }
 
 /** Only the fields that `values` change, so that the others keep their stored precision. */

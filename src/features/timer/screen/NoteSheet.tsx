@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { MAX_NOTE_LENGTH, type Session } from '@/features/sessions/session';
+import { isNoteWithinLimit, MAX_NOTE_LENGTH, type Session } from '@/features/sessions/session';
 import { updateSession } from '@/features/sessions/sessionRepository';
+import { strings as sessionStrings } from '@/features/sessions/strings';
 import { Button } from '@/shared/components/Button';
 import { DiscardChangesDialog } from '@/shared/components/DiscardChangesDialog';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { Sheet } from '@/shared/components/Sheet';
 import { showToast } from '@/shared/components/toast';
 import { useDatabaseMutation } from '@/shared/database/useDatabase';
-import { countCodePoints } from '@/shared/text';
 
 import { strings } from '../strings';
 
@@ -44,11 +44,7 @@ export function NoteSheet({ session, onClose }: NoteSheetProps): ReactElement {
           name="note"
           label={strings.summary.noteLabel}
           characterLimit={MAX_NOTE_LENGTH}
-          rules={{
-            validate: (note) =>
-              countCodePoints(note) <= MAX_NOTE_LENGTH ||
-              strings.summary.noteTooLong(MAX_NOTE_LENGTH),
-          }}
+          rules={{ validate: (note) => isNoteWithinLimit(note) || sessionStrings.noteTooLong }}
           multiline
           autoFocus
         />
