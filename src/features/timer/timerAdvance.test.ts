@@ -45,6 +45,23 @@ describe('completion', () => {
     expect(await timer.readState()).toMatchObject({ session: null, position: { phase: 'break' } });
   });
 
+  test('a break that was never started lapses at midnight', async () => {
+    const timer = await createTimerDriver({ autoAdvance: false });
+    await timer.press('start');
+    await timer.passMinutes(14 * 60);
+
+    expect((await timer.readState()).position).toMatchObject({ phase: 'focus', cycleIndex: 0 });
+  });
+
+  test('a focus that crosses midnight keeps its ready break', async () => {
+    const timer = await createTimerDriver({ autoAdvance: false });
+    timer.clock.set('2026-03-04T23:50');
+    await timer.press('start');
+    await timer.passMinutes(30);
+
+    expect((await timer.readState()).position.phase).toBe('break');
+  });
+
   test('advances the cycle', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');

@@ -1,8 +1,7 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { and, desc, eq } from 'drizzle-orm';
 
 import { readSettings, updateSettings } from '@/features/preferences/settingsRepository';
+import { getDayRange } from '@/features/sessions/dayRange';
 import type { Session } from '@/features/sessions/session';
 import { buildStartCondition, IS_ACTIVE, IS_FOCUS } from '@/features/sessions/sessionConditions';
 import { findSession, updateSession } from '@/features/sessions/sessionRepository';
@@ -100,24 +99,26 @@ async function readActiveTimer(tx: Transaction): Promise<ActiveTimer | null> {
   return (await tx.orm.select().from(activeTimer).get()) ?? null;
 }
 
+/** A break that waits for Start lapses at midnight, so a new day begins with its first focus. */
 async function readReadyPosition(
   tx: Transaction,
   record: ActiveTimer | null,
 ): Promise<CyclePosition> {
   if (record?.breakReady) {
     const lastSession = await findSession(tx, record.sessionId);
-    const cycleCompleted = lastSession?.status === 'completed';
-    return { phase: 'break', cycleIndex: record.cycleIndex, cycleCompleted };
+    // A focus that was too short to record has no `endedAt`.
+    const readyAt = lastSession?.endedAt ?? record.updatedAt;
+    if (readyAt >= getDayRange(tx.now).start) {
+      const cycleCompleted = lastSession?.status === 'completed';
+      return { phase: 'break', cycleIndex: record.cycleIndex, cycleCompleted };
+    }
   }
   return { phase: 'focus', cycleIndex: await countTodayCycles(tx), cycleCompleted: false };
 }
 
 /** Entries added by hand are left out, so logging one does not move the next long break. */
 function countTodayCycles(tx: Transaction): Promise<number> {
-  const today = {
-    start: startOfDay(tx.now).getTime(),
-    end: startOfDay(addDays(tx.now, 1)).getTime(),
-  };
+  const today = getDayRange(tx.now);
   const isCompletedCycle = and(eq(sessions.status, 'completed'), eq(sessions.manual, false));
   return tx.orm.$count(sessions, and(IS_FOCUS, buildStartCondition(today), isCompletedCycle));
 }
