@@ -46,13 +46,15 @@ export function SettingsScreen(): ReactElement {
 function DataSection(): ReactElement {
   const isPremium = usePremium();
   const account = useAccount();
+  const isSignInExpired = Boolean(account?.rejectedAt);
   return (
     <Section title={strings.sections.data}>
       {account && (
         <Row
           icon={CircleUserRound}
           title={strings.account}
-          subtitle={account.email}
+          subtitle={isSignInExpired ? strings.signInExpired : account.email}
+          subtitleColor={isSignInExpired ? 'error' : undefined}
           onPress={() => router.navigate('/account')}
         />
       )}

@@ -122,3 +122,10 @@ test('a signed-in user without premium still has the Account row', async () => {
   expect(screen.getByRole('button', { name: 'Sync, Premium' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Account/ })).toBeOnTheScreen();
 });
+
+test('the Account row says when the sign-in has expired', async () => {
+  const server = new TestServer();
+  server.faults.forcedStatus = 401;
+  await renderSignedIn(server, { initialUrl: '/settings' });
+  expect(screen.getByRole('button', { name: /^Account, Sign-in expired/ })).toBeOnTheScreen();
+});

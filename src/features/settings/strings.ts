@@ -45,6 +45,7 @@ export const strings = {
   sync: 'Sync',
   account: 'Account',
   signIn: 'Sign in',
+  signInExpired: 'Sign-in expired. Sign in again.',
   import: 'Import',
   backup: 'Backup and restore',
   weekStart: 'Week starts on',
