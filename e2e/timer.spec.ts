@@ -1,8 +1,20 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Locator } from '@playwright/test';
+
+import { buildTag } from '@test/factories';
 
 import { openApp, restartApp } from './support/app';
+import { emulateDevice } from './support/devices';
+import { emulateFontScale } from './support/fontScale';
+import { getField, pressButton } from './support/syncFlows';
 
 const now = '2026-03-04T10:00Z';
+
+/** Scrolls to `control`, which must then be whole on screen with nothing over it. */
+async function expectReachable(control: Locator): Promise<void> {
+  await control.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await expect(control).toBeInViewport({ ratio: 0.99 });
+  await control.click({ trial: true });
+}
 
 test('acceptance 1: a default focus completes into History and a 5:00 break starts', async ({
   page,
@@ -54,3 +66,46 @@ test('the dial stays where it is from idle to a break', async ({ page }) => {
 
   expect(await page.getByRole('timer').boundingBox()).toEqual(idleBox);
 });
+
+test('a note that is being typed survives a rotation', async ({ page }) => {
+  await openApp(page, { now });
+  await pressButton(page, 'Start focus');
+  await page.getByRole('button', { name: 'Pause' }).waitFor();
+  await page.clock.fastForward('26:00');
+  await pressButton(page, 'Add note');
+  await getField(page, 'Note').fill('Chapter 3');
+
+  await emulateDevice(page, 'tabletLandscape');
+  await page.getByText('Today’s sessions').waitFor();
+
+  await expect(getField(page, 'Note')).toHaveValue('Chapter 3');
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 640, height: 360 },
+]) {
+  test(`60:00 and every control are reachable at ${viewport.width}×${viewport.height} with 200% text`, async ({
+    page,
+  }) => {
+    const tag = buildTag('Organic chemistry II');
+    const settings = { focusMin: 55, selectedTagId: tag.id };
+    await emulateFontScale(page, 2);
+    await openApp(page, { now, premium: true, notifications: 'denied', tags: [tag], settings });
+    await emulateDevice(page, 'smallPhone');
+    await page.setViewportSize(viewport);
+    await expect(page.getByText('Cycle 1')).toHaveCSS('font-size', '26px');
+
+    await expectReachable(page.getByRole('button', { name: 'Start focus' }));
+    await page.clock.setFixedTime(now);
+    await pressButton(page, 'Start focus');
+    for (const name of [/^Tag:/, /^Streak:/, 'Add 5', 'Stop', 'Pause', 'Skip', 'Open settings']) {
+      await expectReachable(page.getByRole('button', { name }));
+    }
+    await pressButton(page, 'Add 5 minutes');
+
+    await expect(page.getByTestId('timer-clock')).toHaveText('60:00');
+    await expectReachable(page.getByRole('timer'));
+    await expect(page.getByTestId('timer-clock')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
 });

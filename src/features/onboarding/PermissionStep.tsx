@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useNotificationPermission } from '@/features/timer/notifications/useNotificationPermission';
 import { Button } from '@/shared/components/Button';
-import { useForegroundEffect } from '@/shared/hooks/useForegroundEffect';
-import type { NotificationPermission } from '@/shared/services/notifier';
 import { useServices } from '@/shared/services/services';
 
 import { Figure } from './figures/Figure';
@@ -12,8 +11,8 @@ import { strings } from './strings';
 
 export function PermissionStep({ onContinue }: { onContinue(): void }): ReactElement {
   const { notifier } = useServices();
-  const [permission, setPermission] = useState<NotificationPermission>('undetermined');
-  useForegroundEffect(() => void notifier.getPermission().then(setPermission));
+  const { permission: status = 'undetermined', requestPermission } = useNotificationPermission();
+  const permission = status === 'refused' ? 'denied' : status;
   const text = strings.permission;
 
   return (
@@ -28,10 +27,7 @@ export function PermissionStep({ onContinue }: { onContinue(): void }): ReactEle
         permission === 'undetermined' ? (
           <>
             <Button label={text.notNow} variant="text" size="small" onPress={onContinue} />
-            <Button
-              label={text.allow}
-              onPress={() => notifier.requestPermission().then(setPermission)}
-            />
+            <Button label={text.allow} onPress={requestPermission} />
           </>
         ) : (
           <>

@@ -46,6 +46,13 @@ test('a denied permission offers the system settings', async () => {
   expect(services.notifier.settingsOpenCount).toBe(1);
 });
 
+test('a first refusal on Android, which leaves the prompt available, is confirmed', async () => {
+  const { services } = await renderFirstLaunch();
+  services.notifier.permissionAnswer = 'undetermined';
+  await pressButtons(...CARD_BUTTONS, 'Allow notifications');
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
 test('the last step saves the chosen goal and opens the Timer', async () => {
   const { database, getPathname } = await renderFirstLaunch();
   await pressButtons(

@@ -7,4 +7,5 @@ export const SECURE_KEYS = {
 
 export const FLAG_KEYS = {
   onboardingDone: 'onboardingDone',
+  notificationPromptAnswered: 'notificationPromptAnswered',
 } as const;

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 import { createTestServices } from '@test/services';
 import { setAppState, settle, suspendApp } from '@test/time';
 import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
@@ -8,6 +10,7 @@ import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
 import { strings } from '../strings';
 
 const now = '2026-03-04T10:00';
+const NOTIFICATION_TAP = { action: null, subject: { sessionId: '', plannedMin: 25 } };
 const parseTime = (time) => Date.parse(`2026-03-04T${time}`);
 
 function createServicesWithPermission(permission) {
@@ -86,6 +89,17 @@ describe('permission', () => {
     expect(services.notifier.scheduled).toHaveLength(2);
   });
 
+  test('a first refusal on Android keeps its banner after a restart', async () => {
+    const services = createServicesWithPermission('undetermined');
+    services.notifier.permissionAnswer = 'undetermined';
+    await renderApp({ now, services });
+    await pressTimerControl('Start focus');
+    screen.unmount();
+    await renderApp({ services, now: '2026-03-04T10:05' });
+
+    expect(screen.getByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
+  });
+
   test('the first Start asks for it without waiting for the answer', async () => {
     const services = createServicesWithPermission('undetermined');
     services.notifier.requestPermission = jest.fn(() => new Promise(() => {}));
@@ -129,10 +143,18 @@ describe('actions', () => {
     expect(screen.getByRole('button', { name: 'Start break' })).toBeOnTheScreen();
   });
 
-  test('a tap on a notification opens the Timer', async () => {
-    const { services, getPathname } = await renderApp({ now, initialUrl: '/add-entry' });
-    await respond(services.notifier, { action: null, subject: { sessionId: '', plannedMin: 25 } });
+  test.each(['/history', '/add-entry'])('a tap opens the Timer from %s', async (initialUrl) => {
+    const { services, getPathname } = await renderApp({ now, initialUrl });
+    await respond(services.notifier, NOTIFICATION_TAP);
 
     expect(getPathname()).toBe('/');
+  });
+
+  test('a tap closes the screens above the tabs', async () => {
+    const { services, getPathname } = await renderApp({ now, initialUrl: '/history' });
+    await pressButton('Add entry');
+    await respond(services.notifier, NOTIFICATION_TAP);
+
+    expect([getPathname(), router.canDismiss()]).toEqual(['/', false]);
   });
 });

@@ -1,32 +1,38 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useForegroundEffect } from '@/shared/hooks/useForegroundEffect';
 import type { NotificationPermission } from '@/shared/services/notifier';
 import { useServices } from '@/shared/services/services';
+import { FLAG_KEYS } from '@/shared/services/storageKeys';
 
-const PERMISSION_QUERY_KEY = ['notificationPermission'];
+/** `refused`: the user declined the prompt, which Android allows the app to show once more. */
+type PermissionStatus = NotificationPermission | 'refused';
 
-export interface PermissionControl {
+interface PermissionControl {
   /** Undefined until the first check. */
-  permission: NotificationPermission | undefined;
-  /** This hook's `request` has been answered. */
-  wasRequested: boolean;
-  request(): void;
+  permission: PermissionStatus | undefined;
+  requestPermission(): void;
 }
 
 /** Checks again on mount and on foreground, since the user can change it in the system settings. */
 export function useNotificationPermission(): PermissionControl {
-  const { notifier } = useServices();
-  const queryClient = useQueryClient();
+  const { notifier, flagStore } = useServices();
   const query = useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
-    queryFn: () => notifier.getPermission(),
+    queryKey: ['notificationPermission'],
+    async queryFn(): Promise<PermissionStatus> {
+      const permission = await notifier.getPermission();
+      if (permission !== 'undetermined') return permission;
+      const wasAnswered = await flagStore.getItem(FLAG_KEYS.notificationPromptAnswered);
+      return wasAnswered ? 'refused' : permission;
+    },
   });
   const prompt = useMutation({
-    mutationFn: () => notifier.requestPermission(),
-    onSuccess: (permission) => queryClient.setQueryData(PERMISSION_QUERY_KEY, permission),
+    async mutationFn() {
+      await notifier.requestPermission();
+      await flagStore.setItem(FLAG_KEYS.notificationPromptAnswered, 'true');
+    },
+    onSettled: () => query.refetch(),
   });
   useForegroundEffect(() => void query.refetch());
-
-  return { permission: query.data, wasRequested: prompt.isSuccess, request: prompt.mutate };
+  return { permission: query.data, requestPermission: () => prompt.mutate() };
 }

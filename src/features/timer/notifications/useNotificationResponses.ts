@@ -16,7 +16,9 @@ export function useNotificationResponses(): void {
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
     const command = getResponseCommand(response, tagId);
     if (command) runCommand(command);
-    router.navigate('/');
+    // Over a stack screen, `navigate` would push a second copy of the tabs.
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
   });
   useEffect(
     () => notifier.subscribeToResponses((response) => handleResponse(response)),

@@ -6,7 +6,9 @@ import { findSession } from '@/features/sessions/sessionRepository';
 import { Banner } from '@/shared/components/Banner';
 import { sessions } from '@/shared/database/schema';
 import { useDatabaseQuery } from '@/shared/database/useDatabase';
+import { formatDate } from '@/shared/format/date';
 import { formatTime } from '@/shared/format/time';
+import { useToday } from '@/shared/hooks/useToday';
 
 import {
   setCompletionSummary,
@@ -20,6 +22,7 @@ import { NoteSheet } from './NoteSheet';
 /** Says what has just finished and offers a note on it. */
 export function CompletionBanner(): ReactElement {
   const summary = useCompletionSummary();
+  const today = useToday();
   // Held here, so the sheet and its text outlive the summary when the break ends.
   const [noteSession, setNoteSession] = useState<Session | null>(null);
   const sessionId = summary?.session.id ?? '';
@@ -36,7 +39,7 @@ export function CompletionBanner(): ReactElement {
         <Banner
           tone="break"
           icon={CircleCheck}
-          message={getMessage(summary)}
+          message={getMessage(summary, today)}
           action={
             session.phase === 'focus'
               ? {
@@ -53,11 +56,15 @@ export function CompletionBanner(): ReactElement {
   );
 }
 
-function getMessage({ session, focusCount, wasAway }: CompletionSummary): string {
+function getMessage({ session, focusCount, wasAway }: CompletionSummary, today: number): string {
   if (!wasAway) return strings.summary.focusDone(session.plannedMin);
   if (focusCount > 1) return strings.summary.severalDone(focusCount);
-  const endTime = formatTime(getLastIntervalEnd(session));
+  const endedAt = getLastIntervalEnd(session);
+  const when =
+    endedAt < today
+      ? strings.summary.onDate(formatDate(endedAt, 'dayMonth'))
+      : strings.summary.atTime(formatTime(endedAt));
   return session.phase === 'focus'
-    ? strings.summary.focusDoneAt(session.plannedMin, endTime)
-    : strings.summary.breakDoneAt(endTime);
+    ? strings.summary.focusEnded(session.plannedMin, when)
+    : strings.summary.breakEnded(when);
 }

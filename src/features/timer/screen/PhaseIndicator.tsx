@@ -26,7 +26,9 @@ export function PhaseIndicator({ isInline }: { isInline: boolean }): ReactElemen
       aria-label={`${phaseName}, ${cycleName}`}
       style={[styles.container, isInline && styles.inline]}
     >
-      <View style={[styles.capsule, { backgroundColor: tint }]}>
+      <View
+        style={[styles.capsule, { backgroundColor: tint, borderColor: applyOpacity(color, 0.22) }]}
+      >
         <Text variant="overline" style={[styles.phaseName, { color }]}>
           {phaseName}
         </Text>
@@ -53,7 +55,12 @@ export function PhaseIndicator({ isInline }: { isInline: boolean }): ReactElemen
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  capsule: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: radius.capsule },
+  capsule: {
+    paddingHorizontal: 13,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.capsule,
+  },
   phaseName: { letterSpacing: 1.2 },
   cycle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 7, height: 7, borderRadius: radius.capsule },

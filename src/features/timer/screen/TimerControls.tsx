@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme';
 
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { strings } from '../strings';
 import { useNextTagId } from '../useTimerCommand';
 import { useTimerState } from '../useTimerState';
@@ -14,10 +15,11 @@ import { PrimaryControl, SecondaryControl } from './ControlButtons';
 import { StopDialog } from './StopDialog';
 import { useGuardedCommand } from './useGuardedCommand';
 
-export function TimerControls({ onStart }: { onStart(): void }): ReactElement {
+export function TimerControls(): ReactElement {
   const { session, position, clockOffsetMs } = useTimerState();
   const tagId = useNextTagId();
   const { runCommand, guardStyle } = useGuardedCommand();
+  const { permission, requestPermission } = useNotificationPermission();
   // Holds an id, so the dialog closes by itself when that session ends.
   const [stoppingId, setStoppingId] = useState<string | null>(null);
   const { phase } = position;
@@ -27,7 +29,7 @@ export function TimerControls({ onStart }: { onStart(): void }): ReactElement {
   function handlePrimaryPress(): void {
     if (session) return runCommand({ type: isRunning ? 'pause' : 'resume', sessionId: session.id });
     runCommand({ type: 'start', phase, tagId });
-    onStart();
+    if (permission === 'undetermined') requestPermission();
   }
 
   function handleSkip(): void {

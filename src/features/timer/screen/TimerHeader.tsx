@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStreaks } from '@/features/stats/hooks/useStreaks';
 import { TagPickerChip } from '@/features/tags/TagPickerChip';
 import { Chip } from '@/shared/components/Chip';
 import { useDatabaseMutation } from '@/shared/database/useDatabase';
+import { formatNumber } from '@/shared/format/number';
 import { layout, spacing } from '@/shared/theme';
 
 import { strings } from '../strings';
@@ -14,6 +15,9 @@ import { selectTag } from '../timerRepository';
 import { useRunningFocus } from '../useRunningFocus';
 import { useNextTagId } from '../useTimerCommand';
 import { useTimerState } from '../useTimerState';
+
+/** With larger text, the word "days" would crowd out the tag's name. */
+const MAX_FONT_SCALE_WITH_UNIT = 1.4;
 
 export function TimerHeader(): ReactElement {
   const { session } = useTimerState();
@@ -30,12 +34,13 @@ export function TimerHeader(): ReactElement {
 
 function StreakChip(): ReactElement | null {
   const streaks = useStreaks(useRunningFocus());
+  const showsUnit = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_UNIT;
   if (!streaks) return null;
   return (
     <View>
       <Chip
         icon={Flame}
-        label={strings.streak(streaks.current)}
+        label={showsUnit ? strings.streak(streaks.current) : formatNumber(streaks.current)}
         accessibilityLabel={strings.streakLabel(streaks.current)}
         onPress={() => router.navigate('/stats')}
       />

@@ -6,30 +6,25 @@ import { useSettings } from '@/features/preferences/useSettings';
 import { Banner } from '@/shared/components/Banner';
 import { useServices } from '@/shared/services/services';
 
-import type { PermissionControl } from '../notifications/useNotificationPermission';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { strings } from '../strings';
 import { useTimerState } from '../useTimerState';
 import { CompletionBanner } from './CompletionBanner';
 
-export function TimerNotices({
-  permission,
-  wasRequested,
-  request,
-}: PermissionControl): ReactElement {
+export function TimerNotices(): ReactElement {
+  const { permission, requestPermission } = useNotificationPermission();
   const { notifier } = useServices();
   const { isFromOtherDevice } = useTimerState();
   const { syncOn } = useSettings();
-  // After a first refusal, Android still allows the prompt.
-  const isRefused = permission === 'denied' || (permission === 'undetermined' && wasRequested);
   const permissionAction =
     permission === 'denied'
       ? { label: strings.permission.openSettings, onPress: () => notifier.openSystemSettings() }
-      : { label: strings.permission.request, onPress: () => request() };
+      : { label: strings.permission.request, onPress: requestPermission };
 
   return (
     <>
       <CompletionBanner />
-      {isRefused && (
+      {(permission === 'denied' || permission === 'refused') && (
         <Banner
           tone="focus"
           icon={BellOff}

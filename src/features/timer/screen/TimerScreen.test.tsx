@@ -174,6 +174,13 @@ describe('completion', () => {
     expect(services.chime.play).not.toHaveBeenCalled();
   });
 
+  test('on an earlier day is reported with its date', async () => {
+    await renderApp({ now });
+    await runFocus(48 * 60);
+
+    expect(screen.getByText('25 min focus ended on Mar 4')).toBeOnTheScreen();
+  });
+
   test('offers a note on the finished focus during the break', async () => {
     const { database } = await renderApp({ now });
     await runFocus(25);

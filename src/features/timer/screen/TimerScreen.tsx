@@ -5,7 +5,6 @@ import { useTabScreenInsets } from '@/shared/components/useTabScreenInsets';
 import { useWindowLayout } from '@/shared/components/useWindowLayout';
 import { createStyles, spacing } from '@/shared/theme';
 
-import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { strings } from '../strings';
 import { Fade } from './Fade';
 import { GoalCard } from './GoalCard';
@@ -27,74 +26,30 @@ export function TimerScreen(): ReactElement {
   const availableHeight = height - insets.paddingTop - insets.paddingBottom;
   const layout = getTimerLayout({ width, height: availableHeight, isTwoColumn, isShort });
   const { isHidden, reveal } = useHiddenClock();
-  const permissionControl = useNotificationPermission();
-
-  function offerNotifications(): void {
-    const { permission, wasRequested, request } = permissionControl;
-    if (permission === 'undetermined' && !wasRequested) request();
-  }
-
-  const header = (
-    <Fade isHidden={isHidden} style={styles.aboveGlow}>
-      <TimerHeader />
-    </Fade>
-  );
-  const phaseIndicator = (
-    <Fade isHidden={isHidden} style={[styles.aboveGlow, { marginTop: layout.headerGap }]}>
-      <PhaseIndicator isInline={layout.isCompact} />
-    </Fade>
-  );
-  const dial = <TimerDial size={layout.dialSize} isClockHidden={isHidden} />;
-  const controls = (
-    <Fade isHidden={isHidden} style={styles.controls}>
-      <TimerControls onStart={offerNotifications} />
-    </Fade>
-  );
-  const cards = (
-    <Fade isHidden={isHidden} style={styles.cards}>
-      <TimerNotices {...permissionControl} />
-      <GoalCard />
-      {layout.showsSessions && <TodaySessions />}
-    </Fade>
-  );
 
   return (
     <View style={styles.screen} onTouchStart={isHidden ? undefined : reveal}>
       <KeepAwake />
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={insets}>
-        {layout.arrangement === 'stacked' && (
-          <>
-            {header}
-            {phaseIndicator}
-            {dial}
-            {controls}
-            {cards}
-          </>
-        )}
-        {layout.arrangement === 'besideControls' && (
-          <View style={styles.columns}>
-            <View style={[styles.dialColumn, { height: availableHeight }]}>{dial}</View>
-            <View style={styles.column}>
-              {header}
-              {phaseIndicator}
-              {controls}
-              {cards}
-            </View>
+        <View style={layout.styles.content}>
+          <Fade isHidden={isHidden} style={[styles.aboveGlow, layout.styles.header]}>
+            <TimerHeader />
+          </Fade>
+          <Fade isHidden={isHidden} style={[styles.aboveGlow, layout.styles.phase]}>
+            <PhaseIndicator isInline={layout.isCompact} />
+          </Fade>
+          <View style={layout.styles.dial}>
+            <TimerDial size={layout.dialSize} isClockHidden={isHidden} />
           </View>
-        )}
-        {layout.arrangement === 'besideSessions' && (
-          <View style={styles.columns}>
-            <View style={[styles.dialColumn, { minHeight: availableHeight }]}>
-              {phaseIndicator}
-              {dial}
-              {controls}
-            </View>
-            <View style={[styles.column, { minHeight: availableHeight }]}>
-              {header}
-              {cards}
-            </View>
-          </View>
-        )}
+          <Fade isHidden={isHidden} style={layout.styles.controls}>
+            <TimerControls />
+          </Fade>
+          <Fade isHidden={isHidden} style={[styles.cards, layout.styles.cards]}>
+            <TimerNotices />
+            <GoalCard />
+            {layout.showsSessions && <TodaySessions />}
+          </Fade>
+        </View>
       </ScrollView>
       {isHidden && (
         <Pressable
@@ -110,10 +65,6 @@ export function TimerScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  column: { flex: 1, justifyContent: 'center', gap: spacing.sm },
-  dialColumn: { flex: 1, justifyContent: 'center' },
   aboveGlow: { zIndex: 1 },
-  controls: { marginBottom: spacing.md },
   cards: { gap: spacing.sm },
 }));
