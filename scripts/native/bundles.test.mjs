@@ -1,17 +1,22 @@
 // Checks the output of `npm run export:native`.
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { describe, test } from 'node:test';
 
 import { listLinkedPackages } from './autolinking.mjs';
 
 const LOCK_SCREEN_PACKAGES = { ios: 'expo-widgets', android: 'react-native-notify-kit' };
 const NATIVE_DIRECTORIES = { ios: ['ios', 'apple'], android: ['android'] };
+const MAX_ANDROID_BYTECODE_BYTES = 6_800_000;
+
+function findExportedFile(platform, extension) {
+  const directory = `dist/native/_expo/static/js/${platform}`;
+  const fileName = readdirSync(directory).find((name) => name.endsWith(extension));
+  return fileName && `${directory}/${fileName}`;
+}
 
 function listBundledSources(platform) {
-  const directory = `dist/native/_expo/static/js/${platform}`;
-  const mapName = readdirSync(directory).find((name) => name.endsWith('.map'));
-  return JSON.parse(readFileSync(`${directory}/${mapName}`, 'utf8')).sources;
+  return JSON.parse(readFileSync(findExportedFile(platform, '.map'), 'utf8')).sources;
 }
 
 function getPackageName(source) {
@@ -55,3 +60,11 @@ for (const platform of ['ios', 'android']) {
     });
   });
 }
+
+test('the Android bytecode is within its size limit', (context) => {
+  const bytecodePath = findExportedFile('android', '.hbc');
+  if (!bytecodePath) return context.skip('exported with --no-bytecode');
+  const { size } = statSync(bytecodePath);
+  context.diagnostic(`Android bytecode: ${size} bytes, limit ${MAX_ANDROID_BYTECODE_BYTES}`);
+  assert.ok(size <= MAX_ANDROID_BYTECODE_BYTES);
+});
