@@ -63,6 +63,13 @@ test('with sound off, the notification and its channel are silent', async () => 
   expect([content.sound, findChannel(trigger.channelId).sound]).toEqual([false, null]);
 });
 
+test('with sound off, the notification still vibrates', async () => {
+  const { content, trigger } = await schedule({ soundOn: false });
+
+  expect(content.vibrate.length).toBeGreaterThan(0);
+  expect(findChannel(trigger.channelId).enableVibrate).toBe(true);
+});
+
 test.each([
   ['startBreak', 'Start break'],
   ['startFocus', 'Start focus'],

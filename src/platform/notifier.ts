@@ -18,6 +18,7 @@ const SOUND_FILE_NAME = 'chime.wav';
 // Android fixes a channel's sound when the channel is created.
 const SOUND_CHANNEL_ID = 'timer-sound';
 const SILENT_CHANNEL_ID = 'timer-silent';
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 /** Each action is the only button of a category with the same identifier. */
 const ACTIONS: NotificationAction[] = ['startBreak', 'startFocus', 'extend'];
@@ -71,6 +72,8 @@ function toRequest(notification: ScheduledNotification): Notifications.Notificat
       body,
       data: { kind, subject },
       sound: soundOn && SOUND_FILE_NAME,
+      // Without a sound or a pattern, Android gets no vibration and no banner on any channel.
+      vibrate: VIBRATION_PATTERN_MS,
       interruptionLevel: 'timeSensitive',
       ...(action && { categoryIdentifier: action }),
     },
