@@ -47,7 +47,8 @@ const config: ExpoConfig = {
     './plugins/withExactAlarms',
     './plugins/withAccentColor',
     'expo-router',
-    'expo-localization',
+    // The text is English, and a mirrored layout would not mirror the charts under their labels.
+    ['expo-localization', { supportsRTL: false }],
     'react-native-quick-crypto',
     [
       'expo-splash-screen',
