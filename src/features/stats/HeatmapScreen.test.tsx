@@ -17,11 +17,11 @@ test('the selection starts at the peak, and a screen reader steps to the next us
   await openHeatmap();
   expect(await screen.findByText('50 min across 1 session')).toBeOnTheScreen();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: /^Tuesday, .*25 minutes across 1 session$/,
   });
 });
@@ -48,5 +48,5 @@ test('the empty state leads to the Timer', async () => {
 test('a deep link shows a free user no heatmap', async () => {
   await openHeatmap({ premium: false });
   expect(await screen.findByText('Premium')).toBeOnTheScreen();
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });

@@ -5,7 +5,7 @@ import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '@/shared/haptics';
 import {
@@ -31,6 +31,9 @@ const TABS = [
   { name: 'settings', Icon: Settings },
 ] as const;
 
+/** iOS has no trait for `tablist`: VoiceOver announces tabs only inside a `tabbar`. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   /** Rendered above the bar on every tab except Timer. */
   miniTimer?: ReactNode;
@@ -46,7 +49,7 @@ export function TabBar({
 }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { colors, tones } = useTheme();
-  const { isShort } = useWindowLayout();
+  const { isShort, sidePadding } = useWindowLayout();
   const { barHeight, bottomMargin } = useTabBarMetrics();
   const selectedName = state.routes[state.index]?.name;
   const isTimerSelected = selectedName === 'index';
@@ -61,7 +64,9 @@ export function TabBar({
   }
 
   return (
-    <View style={[styles.container, { paddingBottom: bottomMargin }]}>
+    <View
+      style={[styles.container, { paddingBottom: bottomMargin, paddingHorizontal: sidePadding }]}
+    >
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
         locations={[0, 0.7]}
@@ -73,7 +78,11 @@ export function TabBar({
       >
         {!isTimerSelected && miniTimer}
       </View>
-      <View role="tablist" style={[styles.bar, { height: barHeight }]}>
+      <View
+        collapsable={false}
+        accessibilityRole={TAB_LIST_ROLE}
+        style={[styles.bar, { height: barHeight }]}
+      >
         {TABS.map(({ name, Icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? accent.color : colors.textSecondary;
@@ -116,7 +125,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     bottom: 0,
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

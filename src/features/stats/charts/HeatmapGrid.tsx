@@ -59,7 +59,8 @@ export function HeatmapGrid(props: HeatmapGridProps): ReactElement {
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role="slider"
+          // iOS has no trait for `role="slider"`, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={strings.heatmap.gridLabel}
           aria-valuetext={`${formatCellName(cell)}, ${describeCellFocus(cell).spokenText}`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -45,7 +45,8 @@ export function TimerDial({ size, isClockHidden }: TimerDialProps): ReactElement
 
   const accessibilityProps: ViewProps = isAdjustable
     ? {
-        role: 'slider',
+        // iOS has no trait for `role: 'slider'`, so VoiceOver could not adjust it.
+        accessibilityRole: 'adjustable',
         'aria-label': strings.dial.focusLength,
         'aria-valuetext': spokenDuration,
         accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
@@ -53,7 +54,7 @@ export function TimerDial({ size, isClockHidden }: TimerDialProps): ReactElement
           saveFocusMin(focusMin + (nativeEvent.actionName === 'increment' ? 1 : -1)),
       }
     : {
-        role: 'timer',
+        accessibilityRole: 'timer',
         'aria-label': [
           strings.phases[getPhaseKind(position, settings)],
           strings.dial.remaining(spokenDuration),

@@ -71,10 +71,10 @@ describe('countdown', () => {
   test('a screen reader adjusts the focus length on the dial', async () => {
     await renderApp({ now });
     const nativeEvent = { actionName: 'increment' };
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
     await settle();
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '26 minutes' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '26 minutes' });
   });
 
   test('the mini timer shows the countdown on another tab', async () => {
