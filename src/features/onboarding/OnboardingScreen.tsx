@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { createStyles, layout, spacing } from '@/shared/theme';
 
 import { CycleFigure } from './figures/CycleFigure';
@@ -35,11 +36,12 @@ export function OnboardingScreen(): ReactElement {
   const isDone = useOnboardingDone();
   const finishOnboarding = useFinishOnboarding();
   const [stepIndex, setStepIndex] = useState(0);
+  const showPreviousStep = (): void => setStepIndex(Math.max(0, stepIndex - 1));
+  useBackButton(stepIndex > 0 ? showPreviousStep : undefined);
   if (isDone) return <Redirect href="/" />;
 
   const card = CARDS[stepIndex];
   const showNextStep = (): void => setStepIndex(stepIndex + 1);
-  const showPreviousStep = (): void => setStepIndex(Math.max(0, stepIndex - 1));
   const swipeGesture = Gesture.Pan()
     .enabled(card !== undefined)
     .runOnJS(true)

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { createStyles, durationMs, radius, spacing } from '@/shared/theme';
 
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 import { strings } from './strings';
@@ -52,7 +53,7 @@ export function ConfirmDialog({
         entering={FadeIn.duration(durationMs.fast)}
         style={styles.dialog}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <View style={styles.heading}>
             {icon && <IconTile icon={icon} tone={destructive ? 'error' : 'focus'} size={52} />}
             <Text role="heading" variant="title" align="center">
@@ -73,7 +74,7 @@ export function ConfirmDialog({
             {alternative && <Button {...alternative} variant="tinted" />}
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
           </View>
-        </ScrollView>
+        </FormScrollView>
       </Animated.View>
     </Overlay>
   );

@@ -1,25 +1,18 @@
 import {
   Suspense,
   useEffect,
-  useEffectEvent,
   useId,
   useLayoutEffect,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { createStyles, durationMs, spacing } from '@/shared/theme';
 
@@ -51,19 +44,14 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
   const id = useId();
   const { isGuarded } = useDoubleTapGuard({ startsOnMount: true });
   const isCovered = useOverlayStore(({ ids }) => ids.slice(0, -1).includes(id));
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  useBackButton(onDismiss);
 
   // `KeyboardAvoidingView` does not avoid a keyboard that opened before it mounted.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     useOverlayStore.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => {
-      subscription.remove();
       useOverlayStore.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
     };
   }, [id]);

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -21,6 +21,7 @@ import {
   spacing,
 } from '@/shared/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { strings } from './strings';
@@ -89,9 +90,7 @@ function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

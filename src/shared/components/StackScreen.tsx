@@ -2,11 +2,13 @@ import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { createStyles, layout, spacing } from '@/shared/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { strings } from './strings';
@@ -19,7 +21,7 @@ interface StackScreenProps {
   /** Where Back leads when a deep link opened the screen. */
   parentHref: Href;
   leading?: 'back' | 'close';
-  /** Replaces the navigation of the leading button. */
+  /** Replaces the navigation of the leading button and of Android's Back. */
   onBack?(): void;
   action?: ReactNode;
   /** Pinned above the keyboard and the home indicator; on a short window it scrolls. */
@@ -35,7 +37,7 @@ export function StackScreen({
   title,
   parentHref,
   leading = 'back',
-  onBack = () => navigateBack(parentHref),
+  onBack,
   action,
   footer,
   wide,
@@ -47,6 +49,7 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   const { sidePadding: paddingHorizontal, isShort } = useWindowLayout(wide);
   const { headerStyle, onScroll } = useScrollEdge();
+  useBackButton(onBack);
   const isFooterPinned = !!footer && !(isShort && scrollable);
   const paddingTop = Math.max(insets.top, spacing.sm) + spacing.xs;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
@@ -67,7 +70,7 @@ export function StackScreen({
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={strings[leading]}
-          onPress={onBack}
+          onPress={onBack ?? (() => navigateBack(parentHref))}
         />
         <View style={styles.title}>
           {title && (
@@ -79,15 +82,10 @@ export function StackScreen({
         <View style={styles.action}>{action}</View>
       </View>
       {scrollable ? (
-        <ScrollView
-          onScroll={onScroll}
-          scrollEventThrottle={32}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}
-        >
+        <FormScrollView onScroll={onScroll} contentContainerStyle={[styles.content, contentStyle]}>
           {children}
           {!isFooterPinned && footer && <View style={styles.footer}>{footer}</View>}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent, contentStyle]}>{children}</View>
       )}

@@ -18,6 +18,7 @@ import { strings } from './strings';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useInputAppearance } from './useInputAppearance';
 import { useStepper, type StepperOptions } from './useStepper';
 
 interface StepperRowProps
@@ -39,7 +40,8 @@ export function StepperRow({
   ...options
 }: StepperRowProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const appearance = useInputAppearance();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const stepper = useStepper(options);
   const hint = stepper.isClamped ? clampHint : undefined;
@@ -98,8 +100,7 @@ export function StepperRow({
               returnKeyType="done"
               maxLength={4}
               selectTextOnFocus
-              selectionColor={colors.focusAccent}
-              keyboardAppearance={isDark ? 'dark' : 'light'}
+              {...appearance}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={[styles.input, { width: valueWidth, paddingRight: unitWidth }]}
             />

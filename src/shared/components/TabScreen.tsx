@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { createStyles, layout, spacing } from '@/shared/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { Text } from './Text';
 import { useScrollEdge } from './useScrollEdge';
 import { useTabScreenInsets } from './useTabScreenInsets';
@@ -39,14 +40,12 @@ export function TabScreen({
         {action && <View style={styles.action}>{action}</View>}
       </View>
       {scrollable ? (
-        <ScrollView
+        <FormScrollView
           onScroll={onScroll}
-          scrollEventThrottle={32}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { gap, paddingBottom, paddingHorizontal }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         children
       )}

@@ -15,6 +15,7 @@ import {
 
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useInputAppearance } from './useInputAppearance';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -37,7 +38,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const appearance = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = [...(inputProps.value ?? '')].length;
   const message = error ?? hint;
@@ -63,9 +65,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={message}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.focusAccent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...appearance}
           maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={(event) => {
