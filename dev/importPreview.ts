@@ -3,10 +3,10 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { listAdjustments } from '@/features/import/listAdjustments';
 import { parseImportFile } from '@/features/import/parser/parseImportFile';
 import type { AmbiguousFile, DateOrder } from '@/features/import/parser/types';
 import { planImport } from '@/features/import/planImport';
-import { listAdjustments } from '@/features/import/listAdjustments';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--date-order dmy|mdy|ymd]';
 const DATE_ORDERS: DateOrder[] = ['dmy', 'mdy', 'ymd'];

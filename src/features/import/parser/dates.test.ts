@@ -42,6 +42,8 @@ describe('spellings', () => {
     ['9:05:00\u202Fp.m.', '21:05'],
     ['9:05', '09:05'],
     ['09:05+05:30', '03:35'],
+    ['09:05:00 EDT', '13:05'],
+    ['9:05 AM PST', '17:05'],
   ])('%s is %s', async (time, expected) => {
     expect(await listStarts(buildDatedCsv(['2026-03-14'], time))).toEqual([
       `2026-03-14T${expected}`,
@@ -58,6 +60,12 @@ describe('spellings', () => {
     const { skippedRows } = await parseCsv(`time-of-completion,duration\n${end},25\n`);
     expect(skippedRows).toMatchObject([{ cause: 'invalidValue' }]);
   });
+});
+
+test('CST is US Central Time on a device in that zone', async () => {
+  setTimeZone('America/Chicago');
+  const content = 'time-of-completion,duration\nTue Jan 14 07:25:00 CST 2020,25\n';
+  expect(await listStarts(content)).toEqual(['2020-01-14T13:00']);
 });
 
 describe('date order', () => {

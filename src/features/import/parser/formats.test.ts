@@ -45,13 +45,54 @@ test('Goodtime 3: the start is the end minus focus and pauses, and notes may be 
   });
 });
 
-test('Goodtime 3: an unquoted note may start with a quotation mark', async () => {
+describe('Goodtime 3 without quoting', () => {
+  async function parseTexts(...texts) {
+    const rows = texts.map(
+      (text, index) => `2026-02-0${index + 1}T10:25,25,0,${text},false,false\n`,
+    );
+    const header = 'end,duration,interruptions,label,notes,is_break,is_archived\n';
+    const { sessions } = await parseCsv(header + rows.join(''));
+    return sessions.map(({ tagName, note }) => [tagName, note]);
+  }
+
+  test.each([
+    ['Reading', '"Emma" again, ch. 2'],
+    ['Reading', '"Emma", "Persuasion"'],
+    ['Reading', 'First line\n\nThird line, with a comma'],
+    ['Maths, physics', ''],
+    ['Maths, physics', 'Pages 1,2, and 5'],
+    ['"Deep" work', ''],
+  ])('reads the label %j and the note %j', async (label, note) => {
+    expect(await parseTexts(`${label},${note}`)).toEqual([[label, note]]);
+  });
+
+  test('quotation marks in two notes do not swallow the rows between them', async () => {
+    expect(await parseTexts('A,"To be', 'B,', 'C,or not"')).toEqual([
+      ['A', '"To be'],
+      ['B', ''],
+      ['C', 'or not"'],
+    ]);
+  });
+});
+
+test('Goodtime 3: a quoted label before a note with a leading space stays whole', async () => {
+  const content = readImportFixture('goodtime3.csv').replace('Thesis,Read', '"A,B", Read');
+  expect((await parseCsv(content)).sessions[0].tagName).toBe('A,B');
+});
+
+test('Goodtime 3: a split note is rejoined after a spreadsheet saved the file again', async () => {
   const { sessions } = await parseCsv(
-    'end,duration,interruptions,label,notes,is_break,is_archived\n' +
-      '2026-02-03T10:25,25,0,Reading,"Emma" again, ch. 2,false,false\n' +
-      '2026-02-03T11:25,25,0,Reading,,false,false\n',
+    'end;duration;interruptions;label;notes;is_break;is_archived;\n' +
+      '14.02.2026 10:25;25;0;Thesis;Read; file;FALSE;FALSE\n',
   );
-  expect(sessions.map((session) => session.note)).toEqual(['"Emma" again, ch. 2', '']);
+  expect(sessions).toMatchObject([{ tagName: 'Thesis', note: 'Read, file' }]);
+});
+
+test('Goodtime 2: a label may hold an unquoted comma', async () => {
+  const { sessions } = await parseCsv(
+    'time-of-completion,duration,label\n2021-03-04-10-25,25,Maths, physics\n',
+  );
+  expect(sessions).toMatchObject([{ tagName: 'Maths, physics' }]);
 });
 
 test('Goodtime 2: the hyphenated time is the end', async () => {
@@ -84,6 +125,17 @@ test('Toggl Track: local timestamps give the length, and the project is the tag'
     sessions: [
       ['2024-03-04T01:23:52.000Z', 2478, 'completed', 'Website', 'Homepage layout'],
       ['2024-03-15T14:30:00.000Z', 2700, 'completed', '', 'Invoices, March'],
+    ],
+    skipped: [],
+  });
+});
+
+test('Toggl Track: the newer report names the end Stop, and a hyphen is an empty value', async () => {
+  expect(await parseFixture('togglWithStop.csv')).toEqual({
+    source: 'Toggl Track',
+    sessions: [
+      ['2026-02-16T13:15:00.000Z', 2730, 'completed', 'Website', 'Checkout - step 2'],
+      ['2026-02-17T23:45:00.000Z', 1800, 'completed', '', ''],
     ],
     skipped: [],
   });

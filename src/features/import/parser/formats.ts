@@ -1,3 +1,4 @@
+import { quoteGoodtimeText } from './quoteGoodtimeText';
 import type { RowReader } from './RowReader';
 import { measureSpan, countBackFromEnd, countFromStart } from './timing';
 import type { RowValues } from './types';
@@ -8,8 +9,12 @@ export interface ImportFormat {
   requiredColumns: string[];
   /** The columns that hold a date, with or without a time. */
   dateColumns: string[];
-  /** A text column that the exporter may leave unquoted, even when it holds commas or quotes. */
+  /** A text column that the exporter may leave unquoted. It receives the extra cells of a row. */
   unquotedColumn?: string;
+  /** The exporter's last column, when it is `true` or `false` and so reveals a truncated value. */
+  lastBooleanColumn?: string;
+  /** Makes valid CSV of the text that the exporter wrote. */
+  repairText?(text: string): string;
   isBreak?(row: RowReader): boolean;
   readRow(row: RowReader): RowValues;
 }
@@ -45,6 +50,8 @@ const GOODTIME_3: ImportFormat = {
   requiredColumns: ['end', 'duration', 'interruptions', 'is_break'],
   dateColumns: ['end'],
   unquotedColumn: 'notes',
+  lastBooleanColumn: 'is_archived',
+  repairText: quoteGoodtimeText,
   isBreak: (row) => row.readKeyword('is_break', BOOLEANS),
   readRow: (row) => ({
     timing: countBackFromEnd(
@@ -61,6 +68,7 @@ const GOODTIME_2: ImportFormat = {
   source: 'Goodtime',
   requiredColumns: ['time-of-completion', 'duration'],
   dateColumns: ['time-of-completion'],
+  unquotedColumn: 'label',
   readRow: (row) => ({
     timing: countBackFromEnd(
       row.readInstants('time-of-completion'),
@@ -76,6 +84,7 @@ const FOREST: ImportFormat = {
   source: 'Forest',
   requiredColumns: ['Start Time', 'End Time', 'Is Success'],
   dateColumns: ['Start Time', 'End Time'],
+  lastBooleanColumn: 'Is Success',
   readRow: (row) => ({
     timing: measureSpan(row.readInstants('Start Time'), row.readInstants('End Time')),
     status: row.readKeyword('Is Success', BOOLEANS) ? 'completed' : 'abandoned',
@@ -106,5 +115,28 @@ const TOGGL_TRACK: ImportFormat = {
   requiredColumns: [...CLOCKIFY.requiredColumns, 'Duration'],
 };
 
+/** Toggl Track's newer report has optional columns, and writes `-` for an empty value. */
+const TOGGL_TRACK_WITH_STOP: ImportFormat = {
+  source: 'Toggl Track',
+  requiredColumns: ['Start date', 'Start time', 'Stop date', 'Stop time'],
+  dateColumns: ['Start date', 'Stop date'],
+  readRow: (row) => ({
+    timing: measureSpan(
+      row.readInstants('Start date', 'Start time'),
+      row.readInstants('Stop date', 'Stop time'),
+    ),
+    tagName: row.readText('Project').replace(/^-$/, ''),
+    note: row.readText('Description').replace(/^-$/, ''),
+  }),
+};
+
 /** The first format whose required columns are all present reads the file. */
-export const FORMATS = [MARZANO, GOODTIME_3, GOODTIME_2, FOREST, TOGGL_TRACK, CLOCKIFY];
+export const FORMATS = [
+  MARZANO,
+  GOODTIME_3,
+  GOODTIME_2,
+  FOREST,
+  TOGGL_TRACK,
+  TOGGL_TRACK_WITH_STOP,
+  CLOCKIFY,
+];

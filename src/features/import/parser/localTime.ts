@@ -6,7 +6,7 @@ export type Instants = readonly [number, ...number[]];
 /** `dayMs` is the date's midnight as if it were UTC, and `timeMs` the time of day. */
 export type LocalTimeResolver = (dayMs: number, timeMs: number) => number[];
 
-function getUtcOffsetMs(timestamp: number): number {
+export function getUtcOffsetMs(timestamp: number): number {
   return -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
 }
 

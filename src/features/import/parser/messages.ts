@@ -31,15 +31,15 @@ export const refusals = {
   tooLarge: `This file is over the limit of ${MAX_FILE_MB} MB. Export a shorter period and import it in parts.`,
   tooManyRows: `This file is over the limit of ${formatNumber(MAX_ROW_COUNT)} rows. Export a shorter period and import it in parts.`,
   notUtf8:
-    'This file isn’t UTF-8 text, so its letters can’t be read reliably. Open it in a spreadsheet and save it as “CSV UTF-8”.',
+    'This isn’t a CSV file in UTF-8. If it’s a spreadsheet or a CSV file in another encoding, open it in a spreadsheet app and save it as “CSV UTF-8”.',
   empty: 'This file is empty. Export it again.',
-  backup: 'This is a Marzano backup. Open it with Restore, which brings back your settings too.',
+  backup: 'A Marzano backup opens with Restore, which brings back your settings too.',
   unknownFormat:
     'Its columns don’t match a CSV export from Marzano, Forest, Goodtime, Toggl Track or Clockify. From Toggl Track and Clockify, export the detailed report.',
   dailyTotals:
     'This file has daily totals and no start times, as Pomofocus reports do. Each session needs the time it started.',
   missingColumn: (source: string, column: string): string =>
-    `This looks like an export from ${source}, but it has no “${column}” column. Export it again with all its columns.`,
+    `This file has no “${column}” column, which an export from ${source} needs. If it is one, export it again with all its columns.`,
   noRows: (source: string): string =>
     `This ${source} export has column names but no sessions. Export a period that has some.`,
   truncated: (rowNumber: number): string =>

@@ -1,4 +1,10 @@
-import { buildHourlyCsv, createPickedFile, MARZANO_HEADER, parseCsv } from '@test/dataFiles';
+import {
+  buildHourlyCsv,
+  createPickedFile,
+  MARZANO_HEADER,
+  parseCsv,
+  readImportFixture,
+} from '@test/dataFiles';
 
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../limits';
 import { parseImportFile } from './parseImportFile';
@@ -94,6 +100,11 @@ describe('a refused file', () => {
     ['is Windows-1252', Buffer.from(CLEAN, 'latin1'), 'save it as “CSV UTF-8”'],
     ['is UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le'), 'save it as “CSV UTF-8”'],
     ['is cut off in a row', CLEAN.slice(0, -15), 'in the middle of row 3'],
+    [
+      'is cut off in a last true or false',
+      readImportFixture('forest.csv').slice(0, -3),
+      'in the middle of row 3',
+    ],
     ['is cut off in a quoted note', CLEAN.split(' write')[0], 'Row 2 has a quotation mark'],
     ['has an unclosed quote', CLEAN.replace('write"', 'write'), 'Row 2 has a quotation mark'],
     ['has too many rows', `${MARZANO_HEADER}\n${'x\n'.repeat(MAX_ROW_COUNT + 1)}`, '200,000 rows'],

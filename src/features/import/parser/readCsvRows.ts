@@ -12,8 +12,6 @@ export interface CsvDialect {
   delimiter: string;
   /** With `\n`, the `\r` of a CRLF stays in the last cell and is trimmed with it. */
   newline: '\n' | '\r';
-  /** Reads quotation marks as ordinary text. */
-  ignoresQuotes?: boolean;
 }
 
 interface CsvRecord {
@@ -21,8 +19,6 @@ interface CsvRecord {
   endOffset: number;
   hasQuoteError: boolean;
 }
-
-export class CsvQuoteError extends RefusedFileError {}
 
 const WINDOW_LENGTH = 64 * 1024;
 /** Bounds the blank rows too. A spreadsheet can pad a file with them up to its own last row. */
@@ -35,7 +31,7 @@ export function parseWindow(text: string, offset: number, dialect: CsvDialect): 
     Papa.parse<string[]>(text.slice(offset, offset + length), {
       delimiter: dialect.delimiter,
       newline: dialect.newline,
-      fastMode: dialect.ignoresQuotes ?? false,
+      fastMode: false,
       step: ({ data, errors, meta }) => {
         const hasQuoteError = errors.length > 0;
         records.push({ cells: data, endOffset: offset + meta.cursor, hasQuoteError });
@@ -62,7 +58,7 @@ export async function readCsvRows(
     for (const { cells, hasQuoteError } of records) {
       rowNumber += 1;
       // An unbalanced quote swallows the rows after it, so skipping its row would hide them.
-      if (hasQuoteError) throw new CsvQuoteError(refusals.unclosedQuote(rowNumber));
+      if (hasQuoteError) throw new RefusedFileError(refusals.unclosedQuote(rowNumber));
       if (rowNumber > headerRowNumber && !cells.every(isBlank)) rows.push({ rowNumber, cells });
     }
     if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {

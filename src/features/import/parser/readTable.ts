@@ -6,9 +6,10 @@ import type { PickedFile } from '@/shared/services/files';
 
 import { MAX_FILE_BYTES } from '../limits';
 import { alignRows } from './alignRows';
+import { getColumnKey } from './columnKey';
 import { findHeader, type Header } from './findHeader';
 import { refusals } from './messages';
-import { CsvQuoteError, isBlank, readCsvRows } from './readCsvRows';
+import { isBlank, readCsvRows } from './readCsvRows';
 import type { CsvRow } from './types';
 
 interface Table {
@@ -16,20 +17,20 @@ interface Table {
   rows: CsvRow[];
 }
 
+const TRUNCATED_BOOLEAN_PATTERN = /^(t|tr|tru|f|fa|fal|fals)$/i;
+
 /** Recognises the format of `file` and splits it into rows, or throws `RefusedFileError`. */
 export async function readTable(file: PickedFile, onProgress?: ProgressListener): Promise<Table> {
   const text = await readText(file, scaleProgress(onProgress, 0, 0.5));
   const header = findHeader(text);
-  const rows = await readRows(
-    header.isPadded ? removeQuotePadding(text) : text,
-    header,
-    scaleProgress(onProgress, 0.5, 1),
-  );
+  const { format, dialect, rowNumber, isPadded } = header;
+  const csvText = isPadded ? removeQuotePadding(text) : (format.repairText?.(text) ?? text);
+  const rows = await readCsvRows(csvText, dialect, rowNumber, scaleProgress(onProgress, 0.5, 1));
 
   const lastRow = rows.at(-1);
-  if (!lastRow) throw new RefusedFileError(refusals.noRows(header.format.source));
+  if (!lastRow) throw new RefusedFileError(refusals.noRows(format.source));
   const endsWithNewline = text.endsWith('\n') || text.endsWith('\r');
-  if (!endsWithNewline && lastRow.cells.length < header.columnKeys.length) {
+  if (!endsWithNewline && isIncomplete(lastRow, header)) {
     throw new RefusedFileError(refusals.truncated(lastRow.rowNumber));
   }
   return { header, rows: alignRows(rows, header) };
@@ -54,16 +55,9 @@ function removeQuotePadding(text: string): string {
   return text.replace(/("[^"]*")|([,;\t|]) +(?=")/g, '$1$2');
 }
 
-async function readRows(
-  text: string,
-  { dialect, format, rowNumber }: Header,
-  onProgress: ProgressListener,
-): Promise<CsvRow[]> {
-  try {
-    return await readCsvRows(text, dialect, rowNumber, onProgress);
-  } catch (error) {
-    if (!(error instanceof CsvQuoteError && format.unquotedColumn)) throw error;
-    // The exporter quoted nothing, and a note starts with a quotation mark.
-    return readCsvRows(text, { ...dialect, ignoresQuotes: true }, rowNumber, onProgress);
-  }
+function isIncomplete({ cells }: CsvRow, { columnKeys, format }: Header): boolean {
+  if (cells.length < columnKeys.length) return true;
+  const endsWithBoolean = columnKeys.at(-1) === getColumnKey(format.lastBooleanColumn ?? '');
+  const lastValue = cells.findLast((cell) => !isBlank(cell)) ?? '';
+  return endsWithBoolean && TRUNCATED_BOOLEAN_PATTERN.test(lastValue);
 }
