@@ -47,13 +47,11 @@ export async function planImport(
   await forEachChunk(file.sessions, (chunk) => {
     for (const session of chunk) {
       const { tagName, startedAt } = session;
-      const isNew = !isDuplicate(session);
-      if (tagName)
-        sessionCountByName.set(tagName, (sessionCountByName.get(tagName) ?? 0) + Number(isNew));
-      if (!isNew) {
+      if (isDuplicate(session)) {
         plan.duplicateCount += 1;
         continue;
       }
+      if (tagName) sessionCountByName.set(tagName, (sessionCountByName.get(tagName) ?? 0) + 1);
       plan.sessions.push(session);
       plan.focusSec += session.actualSec;
       plan.firstStartedAt = Math.min(plan.firstStartedAt, startedAt);

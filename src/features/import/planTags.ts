@@ -17,16 +17,18 @@ interface NameGroup {
   sessionCount: number;
 }
 
-const KEPT_END_LENGTH = 7;
+const KEPT_END_LENGTH = 5;
+/** The codes that three base-36 digits can hold. */
+const CODE_COUNT = 36 ** 3;
 
-/** `sessionCountByName` has every name in the file, with the number of new sessions that use it. */
+/** `sessionCountByName` has each name that new sessions use. */
 export function planTags(
   sessionCountByName: Map<string, number>,
   existingTags: Pick<Tag, 'name'>[],
 ): TagPlan {
   const existingNameByKey = new Map(existingTags.map(({ name }) => [getTagNameKey(name), name]));
   const groupByKey = groupNames(sessionCountByName);
-  const shortNameByKey = shortenNames(groupByKey);
+  const takenKeys = new Set(groupByKey.keys());
   const plan: TagPlan = {
     storedNameByName: new Map(),
     newNames: [],
@@ -34,18 +36,20 @@ export function planTags(
     untaggedSessionCount: 0,
   };
 
-  const usedGroups = [...groupByKey]
-    .filter(([, group]) => group.sessionCount > 0)
-    .sort(([, first], [, second]) => second.sessionCount - first.sessionCount);
-  for (const [key, { names, sessionCount }] of usedGroups) {
-    const name = shortNameByKey.get(key) ?? names[0];
+  const groups = [...groupByKey.values()].sort(
+    (first, second) => second.sessionCount - first.sessionCount,
+  );
+  for (const { names, sessionCount } of groups) {
+    const isLong = countCodePoints(names[0]) > MAX_TAG_NAME_LENGTH;
+    const name = isLong ? shortenName(names[0], takenKeys) : names[0];
     const existingName = existingNameByKey.get(getTagNameKey(name));
     if (!existingName && existingTags.length + plan.newNames.length >= MAX_TAG_COUNT) {
       plan.untaggedSessionCount += sessionCount;
       continue;
     }
     if (!existingName) plan.newNames.push(name);
-    if (shortNameByKey.has(key)) plan.shortenedNameCount += 1;
+    if (isLong) plan.shortenedNameCount += 1;
+    takenKeys.add(getTagNameKey(name));
     for (const spelling of names) plan.storedNameByName.set(spelling, existingName ?? name);
   }
   return plan;
@@ -64,35 +68,26 @@ function groupNames(sessionCountByName: Map<string, number>): Map<string, NameGr
   return groupByKey;
 }
 
-/** Gives each name over the limit a short one that no other name in the file has. */
-function shortenNames(groupByKey: Map<string, NameGroup>): Map<string, string> {
-  const takenKeys = new Set(groupByKey.keys());
-  const lastNumberByKey = new Map<string, number>();
-  const shortNameByKey = new Map<string, string>();
-  // Sorted, so that the order of the rows does not decide which name gets which number.
-  const longGroups = [...groupByKey]
-    .filter(([, { names }]) => countCodePoints(names[0]) > MAX_TAG_NAME_LENGTH)
-    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1));
-
-  for (const [key, { names }] of longGroups) {
-    let shortName = abbreviateName(names[0], '');
-    const unnumberedKey = getTagNameKey(shortName);
-    let number = lastNumberByKey.get(unnumberedKey) ?? 1;
-    while (takenKeys.has(getTagNameKey(shortName))) {
-      number += 1;
-      shortName = abbreviateName(names[0], ` ${number}`);
-    }
-    lastNumberByKey.set(unnumberedKey, number);
-    takenKeys.add(getTagNameKey(shortName));
-    shortNameByKey.set(key, shortName);
+/**
+ * Keeps both ends and appends a code for the whole name. The code tells similar names apart and
+ * finds the same tag again in a later import, on any device, so its formula must never change.
+ */
+function shortenName(name: string, takenKeys: Set<string>): string {
+  const codePoints = Array.from(name);
+  const end = codePoints.slice(-KEPT_END_LENGTH).join('').trimStart();
+  for (let code = hashText(getTagNameKey(name)) % CODE_COUNT; ; code += 1) {
+    const suffix = `…${end} ${code.toString(36).padStart(3, '0')}`;
+    const start = codePoints.slice(0, MAX_TAG_NAME_LENGTH - countCodePoints(suffix)).join('');
+    const shortName = start.trimEnd() + suffix;
+    if (!takenKeys.has(getTagNameKey(shortName))) return shortName;
   }
-  return shortNameByKey;
 }
 
-/** Keeps both ends, since similar names tend to differ at the end. */
-function abbreviateName(name: string, suffix: string): string {
-  const codePoints = Array.from(name);
-  const startLength = MAX_TAG_NAME_LENGTH - KEPT_END_LENGTH - 1 - suffix.length;
-  const start = codePoints.slice(0, startLength).join('').trimEnd();
-  return `${start}…${codePoints.slice(-KEPT_END_LENGTH).join('').trimStart()}${suffix}`;
+/** 32-bit FNV-1a over UTF-16 code units. */
+function hashText(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
 }

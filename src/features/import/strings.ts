@@ -71,11 +71,11 @@ export const strings = {
     }),
     shortenedNames: (count: number) => ({
       title: `${formatCount(count, 'tag name')} shortened`,
-      detail: `A name holds ${MAX_TAG_NAME_LENGTH} characters`,
+      detail: `To ${MAX_TAG_NAME_LENGTH} characters, with a code that keeps similar names apart`,
     }),
     shortenedNotes: (count: number) => ({
       title: `${formatCount(count, 'note')} shortened`,
-      detail: `A note holds ${MAX_NOTE_LENGTH} characters`,
+      detail: `To the first ${MAX_NOTE_LENGTH} characters`,
     }),
     untagged: (count: number) => ({
       title: `${countSessions(count)} will be untagged`,
