@@ -76,3 +76,17 @@ test('a free user moves sessions and settings to a new phone with a backup', asy
   await newPhone.getByRole('tab', { name: 'Settings' }).click();
   await expect(newPhone.getByLabel('Daily goal', { exact: true })).toHaveValue('50');
 });
+
+test('a double tap on Import does not undo the import', async ({ page }) => {
+  await openApp(page, { path: '/import', now: NOW });
+  const content = 'time-of-completion,duration\n2026-03-04-10-25,25\n';
+  await pickFile(page, 'Choose a file', { name: 'goodtime.csv', content });
+  const box = (await page.getByRole('button', { name: 'Import 1 session' }).boundingBox())!;
+  const tapButton = (): Promise<void> =>
+    page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+
+  await tapButton();
+  await expect(page.getByRole('heading', { name: '1 session imported' })).toBeVisible();
+  await tapButton();
+  await expect(page.getByRole('button', { name: /25 of 25 min/ })).toBeVisible();
+});

@@ -18,16 +18,16 @@ type ImportStep =
   | { kind: 'preview'; fileName: string; parsed: ParsedFile; plan: ImportPlan }
   | { kind: 'done'; receipt: ImportReceipt };
 
-interface Import {
+interface ImportActions {
   step: ImportStep | null;
   status: FileJobStatus | null;
   pickFile(): Promise<void>;
   chooseDateOrder(file: PickedFile, dateOrder: DateOrder): Promise<void>;
-  commit(parsed: ParsedFile): Promise<void>;
-  undo(receipt: ImportReceipt): Promise<void>;
+  importFile(parsed: ParsedFile): Promise<void>;
+  revertImport(receipt: ImportReceipt): Promise<void>;
 }
 
-export function useImport(): Import {
+export function useImport(): ImportActions {
   const database = useDatabase();
   const { clock } = useServices();
   const { step, status, runJob, pickFile } = useFileJobs<ImportStep>();
@@ -52,7 +52,7 @@ export function useImport(): Import {
         text: strings.jobs.read,
         run: (onProgress) => readFile(file, onProgress, dateOrder),
       }),
-    commit: (parsed) =>
+    importFile: (parsed) =>
       runJob({
         text: strings.jobs.commit,
         blocksNavigation: true,
@@ -63,7 +63,7 @@ export function useImport(): Import {
           return { kind: 'done', receipt };
         },
       }),
-    undo: (receipt) =>
+    revertImport: (receipt) =>
       runJob({
         text: strings.jobs.undo,
         blocksNavigation: true,

@@ -29,11 +29,7 @@ export function DateOrderStep({
   useAnnouncement(heading);
 
   return (
-    <StackScreen
-      title={strings.title}
-      parentHref="/settings"
-      footer={<Button label={fileStrings.chooseAnotherFile} variant="text" onPress={onPickFile} />}
-    >
+    <StackScreen title={strings.title} parentHref="/settings">
       <View style={styles.content}>
         <View>
           <EmptyState icon={CalendarDays} title={heading} message={strings.dateOrder.message} />
@@ -49,6 +45,7 @@ export function DateOrderStep({
           ))}
         </Section>
       </View>
+      <Button label={fileStrings.chooseAnotherFile} variant="text" onPress={onPickFile} />
     </StackScreen>
   );
 }

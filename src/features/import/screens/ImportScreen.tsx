@@ -15,7 +15,7 @@ import { StartStep } from './StartStep';
 const REDIRECT = { ...strings.redirect, onPress: () => router.replace('/backup') };
 
 export function ImportScreen(): ReactElement {
-  const { step, status, pickFile, chooseDateOrder, commit, undo } = useImport();
+  const { step, status, pickFile, chooseDateOrder, importFile, revertImport } = useImport();
 
   if (status) {
     return (
@@ -29,7 +29,7 @@ export function ImportScreen(): ReactElement {
   }
   switch (step?.kind) {
     case undefined:
-      return <StartStep onPickFile={pickFile} onUndo={undo} />;
+      return <StartStep onPickFile={pickFile} onUndo={revertImport} />;
     case 'dateOrder':
       return (
         <DateOrderStep
@@ -39,7 +39,9 @@ export function ImportScreen(): ReactElement {
         />
       );
     case 'preview':
-      return <PreviewStep {...step} onConfirm={() => commit(step.parsed)} onPickFile={pickFile} />;
+      return (
+        <PreviewStep {...step} onConfirm={() => importFile(step.parsed)} onPickFile={pickFile} />
+      );
     case 'done':
       return (
         <OutcomeScreen
@@ -49,8 +51,13 @@ export function ImportScreen(): ReactElement {
           title={strings.done.title(step.receipt.sessionIds.length)}
           message={strings.done.message(step.receipt.source)}
         >
+          {/* Not last: the second tap of a double tap on Import lands on the last button. */}
+          <Button
+            label={strings.done.undo}
+            variant="text"
+            onPress={() => revertImport(step.receipt)}
+          />
           <Button label={strings.done.viewHistory} onPress={() => router.dismissTo('/history')} />
-          <Button label={strings.done.undo} variant="text" onPress={() => undo(step.receipt)} />
         </OutcomeScreen>
       );
   }
