@@ -1,5 +1,4 @@
 import Share from 'lucide-react-native/icons/share';
-import TagIcon from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
 
 import { useWeekStart } from '@/features/preferences/useSettings';
@@ -48,7 +47,7 @@ export function ExportScreen(): ReactElement {
     read: (tx) => sumSelection(tx, { range, filter }),
     keepsPreviousData: true,
   });
-  const { status, start } = useExport({ format, range, filter });
+  const { status, startExport } = useExport({ format, range, filter });
   const sessionCount = totalsQuery.data?.sessionCount ?? 0;
   const hasDailyTotals = format === 'pdf' && sessionCount > MAX_LISTED_SESSIONS;
 
@@ -64,7 +63,7 @@ export function ExportScreen(): ReactElement {
             icon={Share}
             disabled={sessionCount === 0}
             loading={status.kind === 'working'}
-            onPress={start}
+            onPress={startExport}
           />
         </>
       }
@@ -76,7 +75,6 @@ export function ExportScreen(): ReactElement {
             <Section title={strings.filter}>
               <Row
                 title={strings.tag}
-                icon={TagIcon}
                 trailing={<TagFilterChip value={filter} onChange={setFilter} surface="card" />}
               />
             </Section>

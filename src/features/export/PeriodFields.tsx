@@ -1,5 +1,3 @@
-import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,7 +44,6 @@ export function PeriodFields({ period, range, onChange }: PeriodFieldsProps): Re
       <Section>
         <Row
           title={strings.from}
-          icon={CalendarArrowUp}
           trailing={
             <DateTimePicker
               mode="date"
@@ -59,7 +56,6 @@ export function PeriodFields({ period, range, onChange }: PeriodFieldsProps): Re
         />
         <Row
           title={strings.to}
-          icon={CalendarArrowDown}
           trailing={
             <DateTimePicker
               mode="date"

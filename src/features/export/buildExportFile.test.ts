@@ -77,6 +77,13 @@ test('the file is named for its range', async () => {
   expect(name).toBe('marzano-2026-03-02-to-2026-03-08.pdf');
 });
 
+test('the file name holds only the letters and digits of the filter’s tag', async () => {
+  const tag = buildTag('../Café: 学习 2');
+  const filter = { kind: 'tag', tagId: tag.id };
+  const { name } = await exportFile('csv', [], { tags: [tag], filter });
+  expect(name).toBe('marzano-Café-学习-2-2026-03-02-to-2026-03-08.csv');
+});
+
 describe('the report', () => {
   const sessions = [
     buildSession('2026-03-03T09:00', 50, { tagId: work.id }),
@@ -93,6 +100,13 @@ describe('the report', () => {
   test('has a subtotal for each tag', async () => {
     expect(await exportReportText(sessions)).toContain(
       'Work 67% 2 1 1.01 1:00:30 Untagged 33% 1 1 0.49 0:29:30 Total 3 2 1.50 1:30:00',
+    );
+  });
+
+  test('of one tag has no tag column in its session table', async () => {
+    const filter = { kind: 'tag', tagId: work.id };
+    expect(await exportReportText(sessions, { filter })).toContain(
+      'Date Time Note Status Duration Tue, Mar 3, 2026 TIME – TIME Completed 0:50:00',
     );
   });
 

@@ -1,5 +1,5 @@
 import type { SessionSummary } from '@/features/sessions/session';
-import { readTagLookup } from '@/features/tags/tagLookup';
+import { readTagLookup, resolveTag, type TagLookup } from '@/features/tags/tagLookup';
 import type { Database } from '@/shared/database/database';
 
 import { buildCsv } from './csv/buildCsv';
@@ -54,7 +54,14 @@ export async function buildExportFile(
           filter,
           lookup,
         });
+  return { format, name: buildFileName(request, lookup), content };
+}
+
+/** Includes the filter's tag, so that the exports of one period for two clients differ. */
+function buildFileName({ format, range, filter }: ExportRequest, lookup: TagLookup): string {
+  const tagName = filter.kind === 'tag' ? resolveTag(lookup, filter.tagId)?.name : undefined;
+  const tagWords = tagName?.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   const firstDay = formatIsoDate(new Date(range.start));
   const lastDay = formatIsoDate(new Date(range.end - 1));
-  return { format, name: `marzano-${firstDay}-to-${lastDay}.${format}`, content };
+  return `${['marzano', ...tagWords, firstDay, 'to', lastDay].join('-')}.${format}`;
 }

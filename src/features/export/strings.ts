@@ -17,7 +17,7 @@ export const strings = {
   tag: 'Tag',
   format: 'Format',
   formats: {
-    csv: { name: 'CSV', description: 'Every session, for spreadsheets' },
+    csv: { name: 'CSV', description: 'Every session, as a table' },
     pdf: { name: 'PDF', description: 'A report with totals and a chart' },
   },
   counting: 'Counting sessions…',
@@ -34,7 +34,7 @@ export const strings = {
   progress: 'Preparing your file…',
   failed: {
     title: 'Couldn’t export',
-    message: 'Your sessions are safe. Check that the device has free space, then try again.',
+    message: 'Check for free space, then try again.',
   },
   done: 'Export finished',
   untagged: 'Untagged',

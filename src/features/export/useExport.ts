@@ -16,7 +16,7 @@ export type ExportStatus =
 
 interface Exporter {
   status: ExportStatus;
-  start(): void;
+  startExport(): void;
 }
 
 /** The status returns to idle when `request` differs from the one that finished or failed. */
@@ -51,7 +51,7 @@ export function useExport(request: ExportRequest): Exporter {
 
   return {
     status: getStatus(),
-    start() {
+    startExport() {
       setProgress(0);
       share.reset();
       // This callback runs only for the latest call and only while the screen is mounted, so a

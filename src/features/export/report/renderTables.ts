@@ -1,6 +1,7 @@
 import { getEndTime, type SessionSummary } from '@/features/sessions/session';
 import { strings as sessionStrings } from '@/features/sessions/strings';
 import type { Tag } from '@/features/tags/tag';
+import type { TagFilter } from '@/features/tags/tagFilter';
 import { resolveTag, type TagLookup } from '@/features/tags/tagLookup';
 import { createDateFormatter } from '@/shared/format/date';
 import { formatNumber, formatPercent } from '@/shared/format/number';
@@ -12,6 +13,7 @@ import { formatDecimalHours, formatExactDuration, getTagColor, getTagName } from
 import { MAX_LISTED_SESSIONS, type ReportSummary, type Totals } from './reportSummary';
 
 export interface SessionTableOptions {
+  filter: TagFilter;
   lookup: TagLookup;
   /** Follows the device's 12/24-hour setting. */
   formatTime(time: number): string;
@@ -94,8 +96,10 @@ export async function renderDailyTable({ days, totals }: ReportSummary): Promise
 export async function renderSessionTable(
   sessions: SessionSummary[],
   totals: Totals,
-  { lookup, formatTime }: SessionTableOptions,
+  { filter, lookup, formatTime }: SessionTableOptions,
 ): Promise<Markup> {
+  // A filtered report names its one tag in the heading, which leaves more width for the notes.
+  const hasTagColumn = filter.kind === 'all';
   let previousDate = '';
   const rows = await renderRows(sessions, (session) => {
     const date = formatRowDate(session.startedAt);
@@ -105,15 +109,19 @@ export async function renderSessionTable(
     return markup`<tr class="${rowClass}">
       <td class="date">${date}</td>
       <td class="time">${formatTime(session.startedAt)} – ${formatTime(getEndTime(session))}</td>
-      <td class="tag">${renderTagLabel(resolveTag(lookup, session.tagId))}</td>
+      ${hasTagColumn ? markup`<td class="tag">${renderTagLabel(resolveTag(lookup, session.tagId))}</td>` : []}
       <td class="note" dir="auto">${session.note}</td>
       <td class="status">${isCompleted ? sessionStrings.completed : sessionStrings.abandoned}</td>
       <td class="number">${formatExactDuration(session.actualSec)}</td>
     </tr>`;
   });
-  const headings = [columns.date, columns.time, columns.tag, columns.note, columns.status].map(
-    (heading) => markup`<th>${heading}</th>`,
-  );
+  const headings = [
+    columns.date,
+    columns.time,
+    ...(hasTagColumn ? [columns.tag] : []),
+    columns.note,
+    columns.status,
+  ].map((heading) => markup`<th>${heading}</th>`);
   return markup`<h2>${strings.report.sessions}</h2>
     <p class="remark">${strings.report.durationNote}</p>
     <table class="sessions">
@@ -121,7 +129,7 @@ export async function renderSessionTable(
       <tbody>
         ${rows}
         <tr class="total">
-          <td colspan="5">${strings.report.total}</td>
+          <td colspan="${headings.length}">${strings.report.total}</td>
           <td class="number">${formatExactDuration(totals.focusSec)}</td>
         </tr>
       </tbody>
