@@ -37,24 +37,24 @@ export async function parseBackup(
   onProgress?: ProgressListener,
 ): Promise<Backup> {
   const json = await readJson(file, scaleProgress(onProgress, 0, 0.4));
-  if (validate(versionSchema, json).version > BACKUP_VERSION) {
+  if (validateValue(versionSchema, json).version > BACKUP_VERSION) {
     throw new RefusedFileError(refusals.newerVersion);
   }
-  const { tags, deletedTags, ...head } = validate(backupHeadSchema, json);
-  const lists = validate(sessionListsSchema, json);
+  const { tags, deletedTags, ...head } = validateValue(backupHeadSchema, json);
+  const lists = validateValue(sessionListsSchema, json);
 
   const sessions: Session[] = [];
   const addSessions = (entries: object[], startIndex: number): void =>
     entries.forEach((entry, index) => {
       const path = ['sessions', startIndex + index];
-      const session = validate(sessionEntrySchema, { ...SESSION_DEFAULTS, ...entry }, path);
+      const session = validateValue(sessionEntrySchema, { ...SESSION_DEFAULTS, ...entry }, path);
       const isFinished = session.status === 'completed' || session.status === 'abandoned';
       if (isFinished) sessions.push({ ...session, deleted: false });
     });
   const addTombstones = (entries: object[], startIndex: number): void =>
     entries.forEach((entry, index) => {
       const path = ['deletedSessions', startIndex + index];
-      const tombstone = validate(
+      const tombstone = validateValue(
         deletedSessionEntrySchema,
         { ...SESSION_DEFAULTS, ...entry },
         path,
@@ -95,7 +95,7 @@ function isCsvFile(fileName: string, text: string): boolean {
   return isHeader || /\.[ct]sv$/i.test(fileName);
 }
 
-function validate<Value>(
+function validateValue<Value>(
   schema: z.ZodMiniType<Value>,
   input: unknown,
   path: PropertyKey[] = [],

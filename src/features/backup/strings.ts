@@ -7,7 +7,7 @@ import { MAX_BACKUP_MB } from './backupFormat';
 const countSessions = (count: number): string => formatCount(count, 'session');
 
 export const strings = {
-  title: 'Backup and restore',
+  title: 'Backup',
   countSessions,
   start: {
     backUp: {
@@ -69,7 +69,7 @@ export const strings = {
       added: { title: 'Added', subtitle: 'Sessions that aren’t here yet' },
       updated: { title: 'Updated', subtitle: 'The backup has a later version' },
       removed: { title: 'Removed', subtitle: 'Deleted before the backup was made' },
-      kept: { title: 'Unchanged', subtitle: 'Already here, the same or newer' },
+      kept: { title: 'Kept', subtitle: 'Already here, the same or newer' },
       keptDeleted: { title: 'Stay deleted', subtitle: 'You deleted them after the backup' },
     },
     omittedTags: (count: number): string =>

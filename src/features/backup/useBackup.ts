@@ -21,7 +21,7 @@ interface BackupActions {
   status: FileJobStatus | null;
   shareBackup(): Promise<void>;
   pickFile(): Promise<void>;
-  restore(backup: Backup, includesSettings: boolean): Promise<void>;
+  restoreFile(backup: Backup, includesSettings: boolean): Promise<void>;
 }
 
 export function useBackup(): BackupActions {
@@ -49,7 +49,7 @@ export function useBackup(): BackupActions {
         const preview = await database.read((tx) => previewRestore(tx, backup));
         return { kind: 'preview', fileName: file.name, backup, preview };
       }),
-    restore: (backup, includesSettings) =>
+    restoreFile: (backup, includesSettings) =>
       runJob({
         text: strings.jobs.restore,
         blocksNavigation: true,

@@ -14,7 +14,7 @@ import { StartStep } from './StartStep';
 const REDIRECT = { ...strings.redirect, onPress: () => router.replace('/import') };
 
 export function BackupScreen(): ReactElement {
-  const { step, status, shareBackup, pickFile, restore } = useBackup();
+  const { step, status, shareBackup, pickFile, restoreFile } = useBackup();
 
   if (status) {
     return (
@@ -33,7 +33,7 @@ export function BackupScreen(): ReactElement {
       return (
         <PreviewStep
           {...step}
-          onConfirm={(includesSettings) => restore(step.backup, includesSettings)}
+          onConfirm={(includesSettings) => restoreFile(step.backup, includesSettings)}
           onPickFile={pickFile}
         />
       );
