@@ -10,7 +10,8 @@ import { insertSessions } from './factories';
 import { renderApp } from './renderApp';
 import { fillField, pressButton } from './screenActions';
 import { createTestServices, type TestServices } from './services';
-import { EMAIL, fastKeyDerivation, type TestServer } from './syncServer';
+import { EMAIL, type TestServer } from './syncServer';
+import { fastKeyDerivation } from './syncServices';
 import { advanceTime } from './time';
 
 export const PASSPHRASE = 'ripe tomato window';

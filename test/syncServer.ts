@@ -1,8 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import { readAccountSession, saveAccountSession } from '@/features/account/accountSession';
 import type { HttpTransport } from '@/shared/services/httpTransport';
-import type { KeyDerivation, KeyValueStore } from '@/shared/services/system';
+import type { KeyValueStore } from '@/shared/services/system';
 
 import { createFakeAdapter, FAKE_SERVER_URL, NO_FAULTS } from '../dev/fakeServer/fakeAdapter';
 import { createFakeServer, type FakeServer } from '../dev/fakeServer/fakeServer';
@@ -10,12 +8,6 @@ import type { FakeAccount } from '../dev/fakeServer/accounts';
 import { nodeRandom } from './database';
 
 export const EMAIL = 'ada@example.com';
-
-/** Stands in for scrypt, which is slow by design. */
-export const fastKeyDerivation: KeyDerivation = {
-  deriveKey: async (passphrase, salt) =>
-    new Uint8Array(createHash('sha256').update(salt).update(passphrase).digest()),
-};
 
 /** The fake server, and the connection of the device under test to it. */
 export class TestServer {

@@ -1,5 +1,6 @@
 import { SECURE_KEYS } from '@/shared/services/storageKeys';
 import type { KeyValueStore, Unsubscribe } from '@/shared/services/system';
+import { createTaskQueue } from '@/shared/taskQueue';
 
 export interface AccountSession {
   accountId: string;
@@ -12,7 +13,8 @@ export interface AccountSession {
 export type SessionListener = (session: AccountSession | null) => unknown;
 
 const listeners = new Set<SessionListener>();
-let updateQueueTail: Promise<unknown> = Promise.resolve();
+/** Serialises updates, so that `markTokenRejected` cannot undo a concurrent sign-out. */
+const enqueueUpdate = createTaskQueue();
 
 /** `null` means signed out. Rejects if the store is unreadable, which is not a sign-out. */
 export async function readAccountSession(
@@ -50,13 +52,6 @@ export async function markTokenRejected(
     return session;
   });
   if (rejectedSession) await notifyListeners(rejectedSession);
-}
-
-/** Serialises updates, so that `markTokenRejected` cannot undo a concurrent sign-out. */
-function enqueueUpdate<Result>(update: () => Promise<Result>): Promise<Result> {
-  const result = updateQueueTail.then(update);
-  updateQueueTail = result.catch(() => undefined);
-  return result;
 }
 
 function writeSession(secureStore: KeyValueStore, session: AccountSession | null): Promise<void> {

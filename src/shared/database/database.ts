@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection } from '@/shared/services/sqlConnection';
 import type { Clock, RandomSource, Unsubscribe } from '@/shared/services/system';
+import { createTaskQueue } from '@/shared/taskQueue';
 
 import type { Transaction, WriteTransaction } from './transaction';
 
@@ -34,13 +35,7 @@ export function createDatabase({ connection, clock, random, deviceId }: Database
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
   const listeners = new Set<ChangeListener>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   async function createTransaction(): Promise<Transaction> {
     const rows = await connection.query('select clock_offset_ms from sync_state', []);
