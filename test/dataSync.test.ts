@@ -1,11 +1,13 @@
 import { undoImport } from '@/features/import/importRepository';
 import { readSettings, updateSettings } from '@/features/preferences/settingsRepository';
+import { findSession } from '@/features/sessions/sessionRepository';
 import { listTags } from '@/features/tags/tagRepository';
 import { migrate } from '@/shared/database/migrate';
 
 import { seedSampleHistory } from '../dev/sampleHistory';
 import { createManualClock, createTestDatabase } from './database';
 import { exportBackup, importCsv, listHistory, readImportFixture, restoreText } from './dataFiles';
+import { buildSession, insertSessions } from './factories';
 import { World } from './simulation/world';
 import { createSqlJsConnection } from './sqlJsConnection';
 
@@ -72,4 +74,14 @@ test('restored sessions and older settings reach a second device', async () => {
   await synchronizeBoth();
   expect(await listHistory(tablet.database)).toEqual(await listHistory(oldPhone));
   expect((await tablet.database.read(readSettings)).dailyGoalMin).toBe(50);
+});
+
+test('a session restored under an upper-case id reaches a second device', async () => {
+  const oldPhone = await createTestDatabase();
+  const session = buildSession('2026-02-01T08:00');
+  await insertSessions(oldPhone, [{ ...session, id: session.id.toUpperCase() }]);
+
+  await restoreText(phone.database, await exportBackup(oldPhone));
+  await synchronizeBoth();
+  expect(await tablet.database.read((tx) => findSession(tx, session.id))).toMatchObject(session);
 });

@@ -31,7 +31,7 @@ export const pullQuerySchema = z.extend(pushQuerySchema, {
 
 const batchSchema = z.array(z.looseObject({ id: z.guid() }));
 const recordSchema = z.object({
-  id: z.string(),
+  id: z.string().check(z.toLowerCase()),
   type: z.enum(['session', 'tag', 'settings', 'active_timer']),
   updatedAt: z.pipe(
     z.iso.datetime({ offset: true }).check(z.refine((text) => Date.parse(text) >= 0)),

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { SETTING_LIMITS } from '@/features/preferences/settings';
 import type { Session } from '@/features/sessions/session';
 import {
+  recordIdSchema,
   sessionSchema,
   sessionTombstoneSchema,
   settingsSchema,
@@ -31,7 +32,7 @@ export const SESSION_DEFAULTS = {
 
 /** The sync protocol writes a stamp as an ISO 8601 time, whose year has four digits. */
 const stamp = z.int().check(z.gte(0), z.lt(Date.UTC(9999, 0)));
-const recordShape = { id: z.guid(), updatedAt: stamp };
+const recordShape = { id: recordIdSchema, updatedAt: stamp };
 const { warningLeadMin } = SETTING_LIMITS;
 
 export const sessionEntrySchema = z.safeExtend(sessionSchema, recordShape);

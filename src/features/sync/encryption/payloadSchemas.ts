@@ -24,7 +24,9 @@ function createTextSchema(maxLength: number): z.ZodMiniString<string> {
 
 const time = createIntegerSchema(TIME_LIMIT);
 const seconds = createIntegerSchema({ min: 0, max: ENTRY_MIN_LIMIT.max * MINUTE_SEC });
-const reference = z.nullable(z.string());
+/** The server returns ids in lower case, and an id is part of a record's associated data. */
+export const recordIdSchema = z.guid().check(z.toLowerCase());
+const reference = z.nullable(z.string().check(z.toLowerCase()));
 
 const countdownShape = {
   phaseEndsAt: z.nullable(time),

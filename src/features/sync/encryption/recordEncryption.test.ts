@@ -14,6 +14,7 @@ import { NewerFormatError } from './newerFormatError';
 import { decryptRecord, encryptRecords } from './recordEncryption';
 import { RECORD_FORMATS } from './recordFormats';
 
+const UPPER_CASE_ID = 'ABCDEF00-0000-4000-8000-000000000000';
 const key = { keyId: randomUUID(), bytes: nodeRandom.createBytes(32) };
 const session = buildSession('2026-03-04T08:00', 25, { note: 'a, "b"\n\\ 学习 🍅' });
 const running = { ...session, status: 'running', endedAt: null, actualSec: 0, phaseEndsAt: 5 };
@@ -135,6 +136,7 @@ test.each([
   ['a setting past its limit', 'settings', { ...settings, focusMin: 0 }],
   ['settings under another id', 'settings', { ...settings, id: randomUUID() }],
   ['deleted settings', 'settings', { ...settings, deleted: true }],
+  ['an upper-case id', 'session', { ...session, id: UPPER_CASE_ID }],
   ['an unknown type', 'project', session],
 ])('%s is invalid', (_name, type, row) => {
   expect(decryptRecord(key, encryptPayload(type, row))).toBeNull();
@@ -142,6 +144,12 @@ test.each([
 
 test.each(['', 'null', '[]', '{', '{"version":0}'])('the payload %j is invalid', (payload) => {
   expect(decryptRecord(key, encryptPayload('session', session, payload))).toBeNull();
+});
+
+test('a reference to another record is read in lower case', () => {
+  const record = encryptPayload('session', { ...session, tagId: UPPER_CASE_ID });
+
+  expect(decryptRecord(key, record).tagId).toBe(UPPER_CASE_ID.toLowerCase());
 });
 
 test('a later format version is an error, not an invalid record', () => {

@@ -60,7 +60,7 @@ export function decryptRecord(
   }
   if (payload?.version !== FORMAT_VERSION || !(type in RECORD_FORMATS)) return null;
 
-  const { live, tombstone, fixedId = id } = RECORD_FORMATS[type];
+  const { live, tombstone, fixedId = id.toLowerCase() } = RECORD_FORMATS[type];
   const format = deleted ? tombstone : live;
   if (!format || id !== fixedId) return null;
   const { data } = format.schema.safeParse(payload);
