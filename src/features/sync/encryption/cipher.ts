@@ -35,8 +35,3 @@ export function decryptText(
     return null;
   }
 }
-
-/** The base64 characters of the nonce, which identify one call of `encryptText`. */
-export function getEncodedNonce(ciphertext: string): string {
-  return ciphertext.slice(0, (NONCE_BYTE_COUNT / 3) * 4);
-}

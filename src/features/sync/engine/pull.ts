@@ -2,7 +2,7 @@ import { mergeDuplicateTags } from '@/features/tags/tagRepository';
 import { reconcileTimer } from '@/features/timer/reconcileTimer';
 import { ApiError } from '@/shared/api/apiError';
 import type { EncryptedRecord } from '@/shared/api/types';
-import { settings } from '@/shared/database/schema';
+import { activeTimer, settings } from '@/shared/database/schema';
 import {
   applyPulledRecords,
   type SyncedRecord,
@@ -10,7 +10,6 @@ import {
 } from '@/shared/database/syncedRecords';
 import type { WriteTransaction } from '@/shared/database/transaction';
 
-import { getEncodedNonce } from '../encryption/cipher';
 import { decryptRecord } from '../encryption/recordEncryption';
 import { RECORD_FORMATS, RECORD_TYPES, type RecordType } from '../encryption/recordFormats';
 import { estimateClockOffset, shiftAllRecords, shiftDirtyCountdowns } from './clockOffset';
@@ -40,6 +39,7 @@ export function pullChanges(context: SyncContext, initialState: SyncState): Prom
       recordCount += page.entries.length;
       if (page.hasMore && page.entries.length > 0) {
         context.onProgress({ kind: 'downloading', recordCount });
+        await context.database.write(reloadTimer);
       }
     } while (page.hasMore);
   });
@@ -65,11 +65,24 @@ async function fetchPage(context: SyncContext, state: SyncState): Promise<Decryp
   };
 }
 
-/** Compares nonces, because an equal stamp can also be another device's version that won a tie. */
-function consumeEcho({ nonceById }: PushHistory, record: EncryptedRecord): boolean {
-  const nonce = nonceById.get(record.id);
-  nonceById.delete(record.id);
-  return nonce === getEncodedNonce(record.ciphertext);
+/** Compares every field, so that an altered echo is decrypted, fails and is counted. */
+function consumeEcho({ sentRecordById }: PushHistory, record: EncryptedRecord): boolean {
+  const sent = sentRecordById.get(record.id);
+  sentRecordById.delete(record.id);
+  return (
+    sent?.ciphertext === record.ciphertext &&
+    sent.type === record.type &&
+    sent.deleted === record.deleted &&
+    Date.parse(sent.updatedAt) === Date.parse(record.updatedAt)
+  );
+}
+
+/**
+ * Other subscribers wait for the last page. The timer cannot: a command is checked against the
+ * database, so a screen that showed a superseded session would have controls without effect.
+ */
+async function reloadTimer(tx: WriteTransaction): Promise<void> {
+  tx.changedTables.add(activeTimer);
 }
 
 function isUnchanged(state: SyncState, page: DecryptedPage): boolean {

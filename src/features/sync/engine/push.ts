@@ -1,7 +1,6 @@
 import { isApiError, type ApiError } from '@/shared/api/apiError';
 import type { EncryptedRecord } from '@/shared/api/types';
 
-import { getEncodedNonce } from '../encryption/cipher';
 import { encryptRecords, type PlainRecord } from '../encryption/recordEncryption';
 import { countDirtyRows, listDirtyRecords, markRecordsClean } from './dirtyRecords';
 import { mapInChunks } from './mapInChunks';
@@ -13,6 +12,8 @@ const MAX_BATCH_BYTES = 1024 * 1024;
 const JSON_OVERHEAD_BYTES = 160;
 /** A full account refuses every new record. The rest wait for the next run, so that pulls go on. */
 const MAX_REFUSALS_PER_RUN = 50;
+/** Bounds `sentRecordById` to about 40 MB. The echo of any further record is decrypted. */
+const MAX_SENT_RECORDS = 50_000;
 
 interface Upload {
   plain: PlainRecord;
@@ -84,9 +85,10 @@ async function sendBatch(context: SyncContext, batch: Upload[]): Promise<ApiErro
   }
   const headers = batch.map((upload) => upload.plain);
   await database.write((tx) => markRecordsClean(tx, headers));
-  for (const { id, ciphertext } of records) {
-    history.nonceById.set(id, getEncodedNonce(ciphertext));
-    history.rejectionById.delete(id);
+  const { sentRecordById, rejectionById } = history;
+  for (const record of records) {
+    if (sentRecordById.size < MAX_SENT_RECORDS) sentRecordById.set(record.id, record);
+    rejectionById.delete(record.id);
   }
   return null;
 }

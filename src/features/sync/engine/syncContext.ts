@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/shared/api/apiClient';
+import type { EncryptedRecord } from '@/shared/api/types';
 import type { Database } from '@/shared/database/database';
 import type { Clock, RandomSource } from '@/shared/services/system';
 
@@ -12,14 +13,14 @@ export interface Rejection extends RecordHeader {
 
 /** What the runs under one key share in memory. Losing it costs only repeated work. */
 export interface PushHistory {
-  /** The nonce of each acknowledged record, until a pull returns it. */
-  nonceById: Map<string, string>;
+  /** Acknowledged records, each until a pull returns it. */
+  sentRecordById: Map<string, EncryptedRecord>;
   /** The versions that the server refused, which later runs leave out. */
   rejectionById: Map<string, Rejection>;
 }
 
 export function createPushHistory(): PushHistory {
-  return { nonceById: new Map(), rejectionById: new Map() };
+  return { sentRecordById: new Map(), rejectionById: new Map() };
 }
 
 export interface SyncContext {

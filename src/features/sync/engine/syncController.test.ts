@@ -164,6 +164,15 @@ test('signing out clears the key and the cursor; signing in again uploads nothin
   expect(await phone.listSessions()).toHaveLength(1);
 });
 
+test('signing out removes the key even when the database refuses writes', async () => {
+  const { phone } = await createDevices();
+  await phone.connection.execute('pragma query_only = on');
+
+  await expect(phone.controller.forgetAccount()).rejects.toThrow();
+
+  expect(await phone.loadKey()).toBeNull();
+});
+
 test('another account gets no request until the user confirms, and then every record', async () => {
   const { network, phone } = await createDevices();
   phone.requests = [];

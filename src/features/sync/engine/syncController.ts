@@ -36,8 +36,6 @@ export interface SyncController {
   deleteCloudCopy(): Promise<void>;
   /** For sign-out: clears the key and the cursor, and turns sync off. */
   forgetAccount(): Promise<void>;
-  /** No run writes during `work`, which may erase the database but must call no operation. */
-  runWhileStopped<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
 export function createSyncController(database: Database, services: SyncServices): SyncController {
@@ -65,7 +63,6 @@ export function createSyncController(database: Database, services: SyncServices)
     start: () => scheduler.start(),
     setInputs: (inputs) => scheduler.setInputs(inputs),
     syncNow: () => scheduler.retryNow(),
-    runWhileStopped,
     turnOn: () => runWhileStopped(() => saveSyncOn(true)),
     turnOff: () => runWhileStopped(() => saveSyncOn(false)),
     confirmAccount: () =>
@@ -103,8 +100,9 @@ export function createSyncController(database: Database, services: SyncServices)
       }),
     forgetAccount: () =>
       runWhileStopped(async () => {
-        await saveSyncOn(false);
+        // The key goes first, so that it is removed even when the database refuses writes.
         await clearKeyAndCursor(database, services.secureStore);
+        await saveSyncOn(false);
       }),
   };
 }

@@ -62,6 +62,39 @@ test('a local change is pushed at once, in the background too', async () => {
   expect(phone.requests.map(({ route }) => route)).toEqual(['GET /sync/pull', 'POST /sync/push']);
 });
 
+test('a push in flight completes after the app is backgrounded', async () => {
+  const { network, phone } = await createPhone();
+  const tablet = await network.createJoinedDevice();
+  phone.faults.delayMs = 1000;
+
+  await phone.press('start');
+  await phone.setInputs({ isForeground: false });
+  await awaitPolls();
+
+  expect((await tablet.readTimer()).session).toMatchObject({ status: 'running' });
+});
+
+test('a change that awaits a retry is pushed when the app is backgrounded', async () => {
+  const { phone } = await createPhone();
+  phone.faults.forcedStatus = 500;
+  await addSession(phone);
+  phone.faults.forcedStatus = null;
+
+  await phone.setInputs({ isForeground: false });
+
+  expect(phone.getSnapshot().pendingCount).toBe(0);
+});
+
+test('after a return to the foreground the status is not up to date until a pull', async () => {
+  const { phone } = await createPhone();
+  await phone.setInputs({ isForeground: false });
+  phone.faults.delayMs = 3000;
+
+  await phone.setInputs({ isForeground: true });
+
+  expect(phone.getStatusKind()).toBe('connecting');
+});
+
 test('offline changes are counted, and pushed on reconnect', async () => {
   const { phone } = await createPhone();
   phone.faults.offline = true;
@@ -181,7 +214,8 @@ test('a response in flight writes nothing into an erased database', async () => 
   phone.faults.delayMs = 3000;
   await phone.reconnect();
 
-  await phone.controller.runWhileStopped(() => eraseDatabase(phone.database));
+  await phone.controller.forgetAccount();
+  await eraseDatabase(phone.database);
   await awaitPolls();
 
   expect(phone.requests).toHaveLength(1);

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Database } from '@/shared/database/database';
 import type { Unsubscribe } from '@/shared/services/system';
+import { createTaskQueue } from '@/shared/taskQueue';
 
 import type { SyncSnapshot } from '../syncStatus';
 import { AccountSync, type SyncServices } from './accountSync';
@@ -30,7 +31,7 @@ export class SyncScheduler {
   private failureCount = 0;
   private isStarted = false;
   private isRunQueued = false;
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createTaskQueue();
   private abortController = new AbortController();
   private timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -56,19 +57,21 @@ export class SyncScheduler {
   setInputs(inputs: SyncInputs): void {
     const previous = this.inputs;
     const { account, isPremium, isForeground } = (this.inputs = inputs);
-    const hasNewAccount =
-      account?.accountId !== previous?.account?.accountId ||
-      account?.token !== previous?.account?.token;
-    if (!previous || hasNewAccount || isPremium !== previous.isPremium) {
+    const hasNewToken = account?.token !== previous?.account?.token;
+    if (account?.accountId !== previous?.account?.accountId) this.lastSyncedAt = null;
+    if (!previous || hasNewToken || isPremium !== previous.isPremium) {
       this.abortRun();
       this.restart();
       this.requestRun();
     } else if (isForeground && !previous.isForeground) {
-      // The subscription can have been renewed on another device.
-      if (this.runState.kind === 'lapsed') this.runState = { kind: 'connecting' };
+      // Meanwhile another device can have changed records or renewed the subscription.
+      const { kind } = this.runState;
+      if (kind === 'synced' || kind === 'lapsed') this.runState = { kind: 'connecting' };
       this.requestRun();
-    } else if (!isForeground) {
+    } else if (!isForeground && previous.isForeground) {
       clearTimeout(this.timeout);
+      // No retry runs in the background, so the one that was waiting runs now.
+      if (this.local?.unsentCount) this.requestRun();
     }
   }
 
@@ -106,12 +109,6 @@ export class SyncScheduler {
   /** For an operation that has made the result of the last run obsolete. */
   setRunState(runState: RunState): void {
     this.runState = runState;
-  }
-
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
   }
 
   private abortRun(): void {
