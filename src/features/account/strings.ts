@@ -68,11 +68,11 @@ export const strings = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your sessions stay on this device. Sync, and any Premium tied to this account, stop until you sign in again.',
+      'Your sessions stay on this device. Sync and this account’s Premium stop until you sign in again, and sync will then ask for its passphrase.',
     pendingTitle: (count: number) =>
       count === 1 ? '1 change hasn’t synced' : `${formatNumber(count)} changes haven’t synced`,
     pendingMessage:
-      'Nothing is lost from this device, but your other devices won’t catch up until you sign in and sync again.',
+      'Nothing is lost from this device, but your other devices won’t catch up until you sign in and enter your passphrase again.',
     pendingConfirm: 'Sign out anyway',
     done: 'Signed out',
   },

@@ -90,6 +90,54 @@ test('a token that got a 401 is not sent again, even after a restart', async () 
   expect(server.routes).toEqual([]);
 });
 
+describe('a reset elsewhere, while another screen is open,', () => {
+  const MESSAGE = 'Sync was reset on another device';
+
+  beforeEach(async () => {
+    await renderSyncing(server);
+    await openRoute('/history');
+    await resetFromOtherDevice(server, 'a different passphrase');
+    await advanceTime(5000);
+  });
+
+  test('shows a toast that opens the passphrase form', async () => {
+    expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+    await pressButton('Open');
+
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+  });
+
+  test('is not reported again after a failed poll', async () => {
+    server.faults.offline = true;
+    await advanceTime(10_000);
+    server.reconnect();
+    await settle();
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
+});
+
+test('the timer shows another device’s session before a download has ended', async () => {
+  await renderSignedIn(server);
+  const running = buildSession(Date.now(), 25, {
+    id: '00000000-0000-4000-8000-00000000000a',
+    status: 'running',
+    endedAt: null,
+    actualSec: 0,
+    runningIntervals: [],
+    phaseEndsAt: Date.now() + 25 * MINUTE_MS,
+  });
+  const history = [1, 2, 3, 4, 5, 6].map((day) => buildSession(Date.UTC(2026, 0, day)));
+  await resetFromOtherDevice(server, PASSPHRASE, [running, ...history]);
+  await pressButton('Turn on sync');
+  server.faults.delayMs = 1000;
+  await enterPassphrase();
+  await openRoute('/');
+  await advanceTime(2500);
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
 test('a 403 locks the other premium features too', async () => {
   await renderSyncing(server);
   await openRoute('/settings');

@@ -13,6 +13,7 @@ import { useServices } from '@/shared/services/services';
 import type { Unsubscribe } from '@/shared/services/system';
 
 import { strings } from './strings';
+import { useStoppedSyncToast } from './useStoppedSyncToast';
 import { useSyncController, useSyncSnapshot } from './useSync';
 
 function subscribeToAppState(listener: () => void): Unsubscribe {
@@ -36,6 +37,7 @@ export function SyncRuntime(): null {
   const isLapsed = useSyncSnapshot(({ status }) => status.kind === 'lapsed');
 
   useEffect(() => controller.start(), [controller]);
+  useStoppedSyncToast();
 
   useEffect(() => {
     if (account === undefined) return;

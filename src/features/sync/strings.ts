@@ -17,6 +17,12 @@ export const strings = {
     turnOff: 'Not now',
   },
   retrying: 'Trying again…',
+  checking: 'Checking again…',
+  stopped: {
+    reset: 'Sync was reset on another device',
+    updateRequired: 'Update Marzano to keep syncing',
+    open: 'Open',
+  },
   signInExpired: 'Your sign-in has expired',
   labels: {
     off: 'Off',
@@ -98,7 +104,7 @@ export const strings = {
     confirmAccount: {
       title: 'Sync with a different account?',
       message:
-        'This device last synced with another account. If you continue, its sessions and tags are added to this one.',
+        'This device last synced with another account. If you continue, the sessions and tags on this device are added to the account you’re signed in to now.',
     },
     updateRequired: {
       title: 'Update Marzano',
@@ -118,7 +124,8 @@ export const strings = {
     never: 'Not yet',
     today: 'Today',
     skipped: 'Skipped items',
-    skippedHint: 'Damaged or altered in the cloud. Nothing here was changed.',
+    skippedHint:
+      'Damaged or altered in the cloud. Nothing here was changed. Reset sync to upload fresh copies.',
     rejected: 'Refused by the server',
     account: 'Account',
     footer:
@@ -160,7 +167,7 @@ export const strings = {
     resetMessage:
       'Another device set a new passphrase. Enter it to continue. Everything on this device is kept.',
     required: 'Enter your passphrase',
-    wrong: 'That passphrase doesn’t match',
+    wrong: 'That passphrase doesn’t match. Check capitals and spaces.',
     submit: 'Unlock',
     submitting: 'Unlocking…',
     forgot: 'Forgot your passphrase?',

@@ -23,12 +23,13 @@ export function useStatusActions(): Record<StatusAction, () => unknown> {
   return {
     signIn: () => router.navigate('/sign-in'),
     seePremium: () => router.navigate('/paywall'),
+    // Both show a toast, because the status does not change if the attempt fails again.
     retry() {
-      // The status does not change if the attempt fails again.
       showToast({ message: strings.retrying });
       controller.syncNow();
     },
     async checkAgain() {
+      showToast({ message: strings.checking });
       await refreshEntitlement(database, billing);
       controller.syncNow();
     },
