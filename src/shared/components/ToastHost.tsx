@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { hideToast, useToastStore } from './toast';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useTabBarMetrics } from './useTabBarMetrics';
 
 const TIMEOUT_MS = 4000;
@@ -18,6 +19,7 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
   const { occupiedHeight, miniTimerHeight } = useTabBarMetrics();
+  const bottom = useKeyboardHeight() + occupiedHeight + miniTimerHeight + spacing.sm;
   useAnnouncement(toast?.message);
 
   useEffect(() => hideToast, []);
@@ -33,7 +35,7 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <Portal>
-      <View style={[styles.anchor, { bottom: occupiedHeight + miniTimerHeight + spacing.sm }]}>
+      <View testID="toast" style={[styles.anchor, { bottom }]}>
         <Animated.View
           entering={FadeInDown.duration(durationMs.normal)}
           style={[styles.toast, action ? styles.toastWithAction : styles.passiveToast]}

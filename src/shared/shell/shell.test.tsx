@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import * as settingsRepository from '@/features/preferences/settingsRepository';
 import * as tagRepository from '@/features/tags/tagRepository';
@@ -54,4 +55,11 @@ test('a toast offers its action for six seconds', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   await advanceTime(100);
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a toast shows above the keyboard', async () => {
+  await renderApp({ initialUrl: '/privacy' });
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
+  act(() => showToast({ message: 'Not saved' }));
+  expect(StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom).toBeGreaterThan(336);
 });
