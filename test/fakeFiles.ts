@@ -21,6 +21,11 @@ export class FakeFiles implements FileService {
   shareText: FileService['shareText'] = async (fileName, type, content) => {
     this.shared.push({ fileName, type, content });
   };
+
+  deleteTemporaryFiles = (): void => {
+    this.shared.length = 0;
+    this.pickedFile = null;
+  };
 }
 
 export class FakePrinter implements Printer {

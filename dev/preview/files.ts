@@ -25,6 +25,9 @@ export const files: FileService = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  // A browser keeps no copy of an upload or a download.
+  deleteTemporaryFiles() {},
 };
 
 /** Opens the report in a new tab with the browser's print dialog, which can save it as a PDF. */

@@ -11,13 +11,21 @@ const CONTENT_TYPES = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
 };
 
-/**
- * Returns a path in an emptied directory. A shared file cannot be deleted when the share sheet
- * closes, because on Android the receiving app may still be reading it.
- */
-function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
+const DIRECTORY_NAMES = ['picked', 'shared'] as const;
+type DirectoryName = (typeof DIRECTORY_NAMES)[number];
+
+function deleteDirectory(name: DirectoryName): void {
+  const directory = new Directory(Paths.cache, name);
   if (directory.exists) directory.delete();
+}
+
+/**
+ * Returns a path in an emptied directory, so each file lasts until the next. A shared file cannot
+ * be deleted when the share sheet closes: on Android the receiving app may still be reading it.
+ */
+function prepareFile(directoryName: DirectoryName, fileName: string): File {
+  deleteDirectory(directoryName);
+  const directory = new Directory(Paths.cache, directoryName);
   directory.create();
   return new File(directory, fileName);
 }
@@ -28,16 +36,20 @@ export const files: FileService = {
     const { assets } = await getDocumentAsync({ type: '*/*' });
     const asset = assets?.[0];
     if (!asset) return null;
-    const file = new File(asset.uri);
+    // `asset.uri` is a copy in the cache, which the picker never deletes.
+    const file = prepareFile('picked', 'content');
+    await new File(asset.uri).move(file);
     return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
   },
 
   async shareText(fileName, type, content) {
-    const file = prepareSharedFile(fileName);
+    const file = prepareFile('shared', fileName);
     file.create();
     file.write(content);
     await shareAsync(file.uri, CONTENT_TYPES[type]);
   },
+
+  deleteTemporaryFiles: () => DIRECTORY_NAMES.forEach(deleteDirectory),
 };
 
 export const printer: Printer = {
@@ -48,7 +60,7 @@ export const printer: Printer = {
       height: heightPt,
       margins: PAGE_MARGINS_PT,
     });
-    const file = prepareSharedFile(fileName);
+    const file = prepareFile('shared', fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, CONTENT_TYPES.pdf);
   },

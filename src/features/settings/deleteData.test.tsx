@@ -49,6 +49,13 @@ test('deletion cancels a running timer’s notifications and returns to onboardi
   expect(getPathname()).toBe('/onboarding');
 });
 
+test('deletion removes the cached copy of an export', async () => {
+  const { services } = await renderApp(OPTIONS);
+  await services.files.shareText('sessions.csv', 'csv', 'date,minutes');
+  await confirmDeletion();
+  expect(services.files.shared).toEqual([]);
+});
+
 test('a failed erasure is reported and can be repeated', async () => {
   const { services, database } = await renderApp(OPTIONS);
   services.databaseFaults.failWrites = true;

@@ -18,8 +18,7 @@ export type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
   | { status: 'cancelled' | 'pending' | 'failed' };
 
-export type RestoreResult =
-  { status: 'checked'; entitlement: Entitlement } | { status: 'signInRequired' };
+type RestoreResult = { status: 'checked'; entitlement: Entitlement } | { status: 'signInRequired' };
 
 /** Every method rejects when its provider is unreachable. */
 export interface BillingService {

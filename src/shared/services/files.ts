@@ -11,6 +11,8 @@ export interface FileService {
   pickFile(): Promise<PickedFile | null>;
   /** Writes `content` as UTF-8 to a temporary file and opens the share sheet. */
   shareText(fileName: string, type: SharedFileType, content: string): Promise<void>;
+  /** Deletes the app's copies of the last picked and the last shared file. */
+  deleteTemporaryFiles(): void;
 }
 
 export interface PageSize {
