@@ -28,3 +28,12 @@ test('toast above the mini timer', async ({ page }) => {
   await page.getByText(/no active subscription/).waitFor();
   await captureScreen(page, 'app-toast');
 });
+
+test('route error', async ({ page }) => {
+  await openApp(page, { history: 20 });
+  // History then throws as it renders its first time of day.
+  await page.evaluate(() => Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'format'));
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'app-route-error');
+});

@@ -1,10 +1,12 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { buildSession, buildTag } from '@test/factories';
 
 import { openApp, setDevSettings } from '../support/app';
 import { emulateDevice } from '../support/devices';
+import { RoutedServer } from '../support/routedServer';
 import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
+import { createPassphrase, enterPassphrase, expectHeading, turnOnSync } from '../support/syncFlows';
 
 const now = '2026-03-25T12:00Z';
 const thesis = buildTag('Thesis');
@@ -24,6 +26,13 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
+/** The preview's SQLite runs in a worker, so every later query stays pending. */
+function stallDatabase(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+}
+
 test('history', async ({ page }) => {
   await openApp(page, { path: '/history', now, premium: true, history: 600 });
   await page.getByText('Yesterday').waitFor();
@@ -41,6 +50,24 @@ test('history', async ({ page }) => {
   await pressButton(page, /February 12/);
   await captureScreen(page, 'history-no-matches');
   await captureThemes(page, 'history');
+});
+
+test('history while it loads', async ({ page }) => {
+  await openApp(page, { now });
+  await stallDatabase(page);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await captureScreen(page, 'history-loading');
+});
+
+test('history while its next page loads', async ({ page }) => {
+  await openApp(page, { path: '/history', now, premium: true, history: 200 });
+  await page.getByText('Yesterday').waitFor();
+  await stallDatabase(page);
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => list.scrollBy(0, list.scrollHeight));
+    await expect(page.getByLabel('Loading earlier sessions')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureScreen(page, 'history-paging');
 });
 
 test('history on the free plan', async ({ page }) => {
@@ -86,11 +113,33 @@ test('session detail on the free plan', async ({ page }) => {
   await captureScreen(page, 'session-locked');
 });
 
+test('session detail after a deletion on another device', async ({ page, browser }) => {
+  const server = new RoutedServer();
+  const otherPage = await browser.newPage();
+  await server.openApp(page, { ...records, now: undefined, path: '/sync', premium: true });
+  await turnOnSync(page, server);
+  await createPassphrase(page);
+  await expectHeading(page, 'Up to date');
+  await server.openApp(otherPage, { path: '/sync', premium: true });
+  await turnOnSync(otherPage, server);
+  await enterPassphrase(otherPage);
+  await expectHeading(otherPage, 'Up to date');
+
+  await page.goto(`/session/${pausedSession.id}`);
+  await page.getByLabel('Note').fill('Chapter 3, second pass');
+  await otherPage.goto(`/session/${pausedSession.id}`);
+  await pressButton(otherPage, 'Delete session');
+  await page.getByText('Deleted on another device').waitFor();
+  await captureScreen(page, 'session-deleted-elsewhere');
+  await otherPage.close();
+});
+
 test('add entry', async ({ page }) => {
   await openApp(page, { ...records, path: '/add-entry', premium: true });
   await captureSizes(page, 'add-entry');
   await page.getByLabel('Minutes', { exact: true }).fill('900');
   await captureScreen(page, 'add-entry-invalid');
+  await page.getByLabel('Start time').fill('11:40');
   await pressButton(page, '45 minutes');
   await captureScreen(page, 'add-entry-future');
   await page.getByLabel('Start time').fill('08:45');

@@ -1,11 +1,8 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { openApp } from '../support/app';
 import { captureScreen, captureSizes } from '../support/screenshots';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).click();
-}
+import { pressButton } from '../support/syncFlows';
 
 test('onboarding steps', async ({ page }) => {
   await openApp(page, { onboardingDone: false, notifications: 'undetermined' });

@@ -1,7 +1,9 @@
 import { test } from '@playwright/test';
 
 import { openApp } from '../support/app';
+import { RoutedServer } from '../support/routedServer';
 import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
+import { pressButton, signIn } from '../support/syncFlows';
 
 test('settings of a free user', async ({ page }) => {
   await openApp(page, { path: '/settings' });
@@ -37,4 +39,14 @@ test('delete all data', async ({ page }) => {
   await captureSizes(page, 'delete-data');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await captureScreen(page, 'delete-data-confirmed');
+});
+
+test('delete all data while signed in', async ({ page }) => {
+  const server = new RoutedServer();
+  await server.openApp(page, { path: '/sync', premium: true });
+  await pressButton(page, 'Sign in to sync');
+  await signIn(page, server);
+  await page.goto('/delete-data');
+  await page.getByRole('switch', { name: 'Also delete my account' }).click();
+  await captureScreen(page, 'delete-data-signed-in');
 });

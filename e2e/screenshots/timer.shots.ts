@@ -4,6 +4,7 @@ import { buildSession, buildTag } from '@test/factories';
 
 import { openApp, setDevSettings } from '../support/app';
 import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
+import { pressButton } from '../support/syncFlows';
 
 const NOW = '2026-03-04T10:17Z';
 const thesis = buildTag('Thesis');
@@ -21,10 +22,6 @@ const SCENE = {
     buildSession('2026-03-04T09:45Z', 25, { tagId: thesis.id, note: 'Chapter 3' }),
   ],
 };
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function runFocus(page: Page, duration: string): Promise<void> {
   await pressButton(page, 'Start focus');
@@ -98,4 +95,28 @@ test('a hidden clock', async ({ page }) => {
   await runFocus(page, '09:00');
   await expect(page.getByRole('button', { name: 'Show the clock and controls' })).toBeVisible();
   await captureScreen(page, 'timer-clock-hidden');
+});
+
+test('a focus that completes on screen', async ({ page }) => {
+  await openApp(page, SCENE);
+  await runFocus(page, '24:50');
+  await page.getByText('25 min of focus done').waitFor();
+  await captureSizes(page, 'timer-summary');
+});
+
+test('a focus started on another device', async ({ page }) => {
+  const runningSession = buildSession('2026-03-04T10:10Z', 25, {
+    status: 'running',
+    deviceId: 'tablet',
+    tagId: thesis.id,
+    cycleIndex: 2,
+    actualSec: 0,
+    runningIntervals: [],
+    endedAt: null,
+    phaseEndsAt: Date.parse('2026-03-04T10:35Z'),
+  });
+  const sessions = [...SCENE.sessions, runningSession];
+  await openApp(page, { ...SCENE, sessions, settings: { syncOn: true } });
+  await page.getByText('Started on another device').waitFor();
+  await captureScreen(page, 'timer-other-device');
 });
