@@ -68,6 +68,22 @@ describe('goal history', () => {
     expect(await store.readRequiredGoal('2026-03-04')).toBe(120);
   });
 
+  test.each([
+    ['17:40', 120],
+    ['17:41', 300],
+  ])('after 100 minutes and a session running since %s, today needs %i', async (time, expected) => {
+    const store = await createStore();
+    const phaseEndsAt = Date.parse(`2026-03-04T${time}`) + 25 * 60_000;
+    const running = { status: 'running', actualSec: 0, endedAt: null, phaseEndsAt };
+    await insertSessions(store.database, [
+      buildSession('2026-03-04T09:00', 100),
+      buildSession(`2026-03-04T${time}`, 25, running),
+    ]);
+    await store.update({ dailyGoalMin: 300 });
+
+    expect(await store.readRequiredGoal('2026-03-04')).toBe(expected);
+  });
+
   test('a goal held for a moment does not apply to past days', async () => {
     const store = await createStore();
     await store.update({ dailyGoalMin: 5 });

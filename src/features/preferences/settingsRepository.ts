@@ -1,5 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { and, eq, gte, sum } from 'drizzle-orm';
+import { and, eq, gte, sql, sum } from 'drizzle-orm';
 
 import { deviceSettings, sessions, settings, SINGLE_ROW_ID } from '@/shared/database/schema';
 import { getUserStamp } from '@/shared/database/stamps';
@@ -60,9 +60,14 @@ export async function updateSettings(
   }
 }
 
+/** Includes the running interval, which `actualSec` lacks until it ends, as the goal bar does. */
 async function sumTodayFocusSec(tx: Transaction): Promise<number> {
+  const { phaseEndsAt, clockOffsetMs, plannedMin, actualSec } = sessions;
+  const remainingSec = sql`max(0, ${phaseEndsAt} + ${clockOffsetMs} - ${tx.now + tx.clockOffsetMs}) / 1000.0`;
+  // `phaseEndsAt` is null unless the session is running.
+  const elapsedSec = sql`max(${actualSec}, coalesce(${plannedMin} * 60 - ${remainingSec}, 0))`;
   const row = await tx.orm
-    .select({ focusSec: sum(sessions.actualSec).mapWith(Number) })
+    .select({ focusSec: sum(elapsedSec).mapWith(Number) })
     .from(sessions)
     .where(
       and(
