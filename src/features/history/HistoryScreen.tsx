@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePremium } from '@/features/billing/usePremium';
 import { ALL_TAGS } from '@/features/tags/tagFilter';
@@ -23,11 +23,14 @@ import { useHistoryPages } from './list/useHistoryPages';
 import { strings } from './strings';
 
 const SIDEBAR_WIDTH = 360;
+/** With larger text the filters scroll with the list, or they would leave it little height. */
+const MAX_FONT_SCALE_WITH_PINNED_FILTERS = 1.4;
 
 export function HistoryScreen(): ReactElement {
   const isPremium = usePremium();
   const { isTwoColumn, isShort } = useWindowLayout();
   const { paddingBottom, paddingHorizontal } = useTabScreenInsets({ wide: !isShort });
+  const pinsFilters = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_PINNED_FILTERS;
   const [filter, setFilter] = useTagFilter();
   const [chosenDay, setChosenDay] = useState<number | null>(null);
   const selectedDay = isPremium ? chosenDay : null;
@@ -50,6 +53,8 @@ export function HistoryScreen(): ReactElement {
       {(!hasSidebar || selectedDay !== null) && <JumpToDateChip {...calendarProps} />}
     </>
   );
+  const listHeader =
+    hasFilters && !pinsFilters ? <View style={styles.wrappedFilters}>{filterChips}</View> : null;
 
   function clearFilters(): void {
     setFilter(ALL_TAGS);
@@ -69,7 +74,7 @@ export function HistoryScreen(): ReactElement {
       scrollable={false}
       action={
         <>
-          {isTwoColumn && filterChips}
+          {pinsFilters && isTwoColumn && filterChips}
           <Button
             label={strings.addEntry}
             icon={Plus}
@@ -80,7 +85,7 @@ export function HistoryScreen(): ReactElement {
         </>
       }
     >
-      {!isTwoColumn && hasFilters && (
+      {pinsFilters && !isTwoColumn && hasFilters && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -105,10 +110,12 @@ export function HistoryScreen(): ReactElement {
             <HistoryList
               key={JSON.stringify([filter, selectedDay])}
               pages={pages}
+              header={listHeader}
               contentStyle={contentStyle}
             />
           ) : (
             <ScrollView contentContainerStyle={[styles.placeholder, contentStyle]}>
+              {listHeader}
               {renderPlaceholder()}
             </ScrollView>
           )}
@@ -121,6 +128,12 @@ export function HistoryScreen(): ReactElement {
 const styles = StyleSheet.create({
   filterBar: { flexGrow: 0, flexShrink: 0 },
   filters: { gap: spacing.sm, paddingVertical: spacing.xs },
+  wrappedFilters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+  },
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: { flexGrow: 0, width: SIDEBAR_WIDTH },
   main: { flex: 1 },

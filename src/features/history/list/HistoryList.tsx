@@ -20,10 +20,11 @@ import type { HistoryPages } from './useHistoryPages';
 
 interface HistoryListProps {
   pages: HistoryPages;
+  header: ReactElement | null;
   contentStyle: ViewStyle;
 }
 
-export function HistoryList({ pages, contentStyle }: HistoryListProps): ReactElement {
+export function HistoryList({ pages, header, contentStyle }: HistoryListProps): ReactElement {
   const isPremium = usePremium();
 
   function loadNextPage(): void {
@@ -50,6 +51,7 @@ export function HistoryList({ pages, contentStyle }: HistoryListProps): ReactEle
       onEndReachedThreshold={2}
       // By default a session that arrives at the top would be inserted out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}
       contentContainerStyle={contentStyle}
     />
