@@ -10,7 +10,7 @@ interface DiscProps {
   gradient: Gradient;
 }
 
-/** Light rises from the bottom and stays at the rim, so the white digits keep a dark ground. */
+/** The highlight stays at the lower edge, so the white digits keep a dark background. */
 export function Disc({ center, radius, gradient }: DiscProps): ReactElement {
   const [dark, middle, highlight] = gradient;
 
@@ -19,16 +19,18 @@ export function Disc({ center, radius, gradient }: DiscProps): ReactElement {
     return { x: center + x * radius, y: center + y * radius };
   }
 
-  function renderLight(
+  function renderRadialGradient(
     color: string,
     origin: SkPoint,
-    reach: number,
+    radiusRatio: number,
     opacity: number,
   ): ReactElement {
-    const colors = [1, 0.62, 0.2, 0].map((share) => applyOpacity(color, share * opacity));
+    const colors = [1, 0.62, 0.2, 0].map((opacityRatio) =>
+      applyOpacity(color, opacityRatio * opacity),
+    );
     return (
       <Circle cx={center} cy={center} r={radius}>
-        <RadialGradient c={origin} r={reach * radius} colors={colors} />
+        <RadialGradient c={origin} r={radiusRatio * radius} colors={colors} />
       </Circle>
     );
   }
@@ -42,8 +44,8 @@ export function Disc({ center, radius, gradient }: DiscProps): ReactElement {
           colors={[dark, middle]}
         />
       </Circle>
-      {renderLight(middle, getPoint(0.85, -0.6), 1, 0.45)}
-      {renderLight(highlight, getPoint(0.62, 0.82), 1.15, 1)}
+      {renderRadialGradient(middle, getPoint(0.85, -0.6), 1, 0.45)}
+      {renderRadialGradient(highlight, getPoint(0.62, 0.82), 1.15, 1)}
     </>
   );
 }

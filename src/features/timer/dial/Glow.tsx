@@ -17,7 +17,7 @@ const FALLOFF = [
   [1, 0],
 ] as const;
 
-/** A wash of colour behind the dial. It is static, so it stays out of the canvas that ticks. */
+/** A radial gradient behind the dial. It is static, so it stays out of the canvas that ticks. */
 export function Glow({ dialSize, color, opacity }: GlowProps): ReactElement {
   const gradientId = useId();
   const radius = dialSize * 1.15;
@@ -26,8 +26,13 @@ export function Glow({ dialSize, color, opacity }: GlowProps): ReactElement {
       <Svg width={2 * radius} height={2 * radius}>
         <Defs>
           <RadialGradient id={gradientId}>
-            {FALLOFF.map(([offset, share]) => (
-              <Stop key={offset} offset={offset} stopColor={color} stopOpacity={share * opacity} />
+            {FALLOFF.map(([offset, opacityRatio]) => (
+              <Stop
+                key={offset}
+                offset={offset}
+                stopColor={color}
+                stopOpacity={opacityRatio * opacity}
+              />
             ))}
           </RadialGradient>
         </Defs>

@@ -39,7 +39,7 @@ export function TimerDial({ size, isClockHidden }: TimerDialProps): ReactElement
 
   const readyMin = isAdjustable ? focusMin : getPhaseMin(position, settings);
   const remainingSec = useRemainingSec(state) ?? readyMin * MINUTE_SEC;
-  const elapsedShare = session ? 1 - remainingSec / getPlannedSec(session) : 0;
+  const elapsedRatio = session ? 1 - remainingSec / getPlannedSec(session) : 0;
   const caption = getCaption(state);
   const spokenDuration = formatSpokenDuration(Math.ceil(remainingSec / MINUTE_SEC));
 
@@ -69,7 +69,7 @@ export function TimerDial({ size, isClockHidden }: TimerDialProps): ReactElement
           <Dial
             size={size}
             phase={position.phase}
-            progress={isAdjustable ? focusMin / DIAL_MINUTES : elapsedShare}
+            progress={isAdjustable ? focusMin / DIAL_MINUTES : elapsedRatio}
             hasKnob={isAdjustable}
             isPaused={session?.status === 'paused'}
           >

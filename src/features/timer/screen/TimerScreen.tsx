@@ -25,10 +25,10 @@ export function TimerScreen(): ReactElement {
   const { isTwoColumn, isShort } = useWindowLayout();
   const availableHeight = height - insets.paddingTop - insets.paddingBottom;
   const layout = getTimerLayout({ width, height: availableHeight, isTwoColumn, isShort });
-  const { isHidden, reveal } = useHiddenClock();
+  const { isHidden, showClock } = useHiddenClock();
 
   return (
-    <View style={styles.screen} onTouchStart={isHidden ? undefined : reveal}>
+    <View style={styles.screen} onTouchStart={isHidden ? undefined : showClock}>
       <KeepAwake />
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={insets}>
         <View style={layout.styles.content}>
@@ -55,7 +55,7 @@ export function TimerScreen(): ReactElement {
         <Pressable
           role="button"
           aria-label={strings.dial.showClock}
-          onPress={reveal}
+          onPress={showClock}
           style={StyleSheet.absoluteFill}
         />
       )}

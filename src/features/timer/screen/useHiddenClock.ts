@@ -10,7 +10,7 @@ const HIDE_DELAY_MS = 5000;
 interface HiddenClock {
   isHidden: boolean;
   /** Shows the clock and starts the delay again. */
-  reveal(): void;
+  showClock(): void;
 }
 
 /** With the setting on, hides the clock and controls after a few seconds of undisturbed focus. */
@@ -34,7 +34,7 @@ export function useHiddenClock(): HiddenClock {
 
   return {
     isHidden,
-    reveal() {
+    showClock() {
       if (canHide) setRevealCount((count) => count + 1);
     },
   };
