@@ -1,3 +1,4 @@
+import { MutationCache } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { act } from 'react';
@@ -136,6 +137,19 @@ test('the timer shows another device’s session before a download has ended', a
   await advanceTime(2500);
 
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('the mutation cache does not keep an accepted passphrase', async () => {
+  const addMutation = jest.spyOn(MutationCache.prototype, 'add');
+  await renderSignedIn(server);
+  await resetFromOtherDevice(server, PASSPHRASE);
+  await pressButton('Turn on sync');
+  await enterPassphrase();
+  await advanceTime(100);
+
+  const [entry] = addMutation.mock.calls.find(([{ state }]) => state.variables === PASSPHRASE);
+  expect(addMutation.mock.contexts.at(-1).getAll()).not.toContain(entry);
+  addMutation.mockRestore();
 });
 
 test('a 403 locks the other premium features too', async () => {

@@ -95,7 +95,8 @@ export const strings = {
     },
     signInAgain: {
       title: 'Sign in again',
-      message: 'Your sign-in has expired, so sync is paused. Your changes are safe on this device.',
+      message:
+        'Your sign-in has expired or the account was deleted, so sync is paused. Your changes are safe on this device.',
     },
     lapsed: {
       title: 'Sync is paused',
