@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  // Reading a global through Jest's sandbox is slow, and Drizzle and React read these constantly.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Object', 'Set', 'Symbol'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
