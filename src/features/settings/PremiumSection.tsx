@@ -8,6 +8,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { usePremium } from '@/features/billing/usePremium';
+import { useSettings } from '@/features/preferences/useSettings';
 import { useSyncStatusLabel } from '@/features/sync/useSync';
 import { useTags } from '@/features/tags/useTags';
 import { IconTile } from '@/shared/components/IconTile';
@@ -22,12 +23,14 @@ export function PremiumSection(): ReactElement {
   const isPremium = usePremium();
   const themeName = useThemeName();
   const syncStatus = useSyncStatusLabel();
+  // After a lapse the Sync screen stays open, to say that the cloud copy is kept.
+  const isSyncLocked = !useSettings().syncOn && !isPremium;
   const tagCount = useTags().length;
 
   const openPaywall = (): void => router.navigate('/paywall');
-  const getLinkProps = (href: Href): { locked: boolean; onPress(): void } => ({
-    locked: !isPremium,
-    onPress: isPremium ? () => router.navigate(href) : openPaywall,
+  const getLinkProps = (href: Href, locked = !isPremium): { locked: boolean; onPress(): void } => ({
+    locked,
+    onPress: locked ? openPaywall : () => router.navigate(href),
   });
 
   return (
@@ -48,7 +51,12 @@ export function PremiumSection(): ReactElement {
         {...getLinkProps('/tags')}
       />
       <Row icon={FileDown} title={strings.export} {...getLinkProps('/export')} />
-      <Row icon={RefreshCw} title={strings.sync} value={syncStatus} {...getLinkProps('/sync')} />
+      <Row
+        icon={RefreshCw}
+        title={strings.sync}
+        value={syncStatus}
+        {...getLinkProps('/sync', isSyncLocked)}
+      />
       {isPremium && <Row {...strings.subscription} icon={BadgeCheck} onPress={openPaywall} />}
     </Section>
   );

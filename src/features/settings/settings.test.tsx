@@ -129,3 +129,10 @@ test('the Account row says when the sign-in has expired', async () => {
   await renderSignedIn(server, { initialUrl: '/settings' });
   expect(screen.getByRole('button', { name: /^Account, Sign-in expired/ })).toBeOnTheScreen();
 });
+
+test('after a lapse the Sync row still opens the Sync screen', async () => {
+  const { getPathname } = await renderSettings({ settings: { syncOn: true } });
+  await pressControl('button', /^Sync/);
+
+  expect(getPathname()).toBe('/sync');
+});

@@ -68,8 +68,7 @@ export const strings = {
     confirmationWord: CONFIRMATION_WORD,
     confirmationLabel: `Type ${CONFIRMATION_WORD} to confirm`,
     action: 'Delete everything',
-    accountFailed:
-      'Couldn’t delete your account, so nothing was erased. Check your connection and try again.',
+    accountFailed: 'Couldn’t delete your account, so nothing was erased.',
     eraseFailed: 'Couldn’t finish erasing this device. Please try again.',
     done: 'All data deleted',
   },

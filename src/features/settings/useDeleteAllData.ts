@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { describeError } from '@/features/account/describeError';
 import { useDeleteAccount, useSignOut } from '@/features/account/useAccount';
 import { showToast } from '@/shared/components/toast';
 import { useDatabase } from '@/shared/database/useDatabase';
@@ -38,7 +39,9 @@ export function useDeleteAllData(): DeleteAllData {
   });
 
   const { accountFailed, eraseFailed } = strings.deleteData;
-  const failureMessage = deleteAccount.isError ? accountFailed : eraseFailed;
+  const failureMessage = deleteAccount.error
+    ? `${accountFailed} ${describeError(deleteAccount.error)}`
+    : eraseFailed;
   return {
     deleteAllData: deletion.mutateAsync,
     isDeleting: deletion.isPending,

@@ -60,7 +60,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    gap: spacing.md,
     paddingBottom: spacing.sm,
   },
   action: {

@@ -3,7 +3,9 @@ import { getCalendars } from 'expo-localization';
 import { createDateFormatter } from './date';
 
 // `Intl` follows the locale alone; the device's 24-hour switch comes from the calendar settings.
-const uses24HourClock = getCalendars()[0]?.uses24hourClock === true;
+const uses24HourClock =
+  getCalendars()[0]?.uses24hourClock ??
+  !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = uses24HourClock
   ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
