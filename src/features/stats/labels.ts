@@ -1,3 +1,5 @@
+import { getDayRange } from '@/features/sessions/dayRange';
+import { getWholeMinutes } from '@/features/sessions/session';
 import { formatDate, formatWeekday, formatWeekdayIndex } from '@/shared/format/date';
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber, formatPercent } from '@/shared/format/number';
@@ -6,15 +8,9 @@ import type { TimeRange } from '@/shared/time';
 
 import type { HeatmapCell } from './rules/heatmap';
 import type { Recommendation } from './rules/insights';
-import {
-  EARLIEST_TIME,
-  getDayRange,
-  isInRange,
-  type BucketUnit,
-  type Period,
-} from './rules/periods';
+import { EARLIEST_TIME, isInRange, type BucketUnit, type Period } from './rules/periods';
 import type { Bar } from './rules/periodSummary';
-import { findPeakIndex, getCompletionRate, toWholeMinutes, type FocusTotals } from './rules/totals';
+import { findPeakIndex, getCompletionRate, type FocusTotals } from './rules/totals';
 import { strings } from './strings';
 
 const DAY_LABEL_INTERVAL = 7;
@@ -29,7 +25,7 @@ export interface Description {
 }
 
 export function describeDuration(durationSec: number): Description {
-  const minutes = toWholeMinutes(durationSec);
+  const minutes = getWholeMinutes(durationSec);
   return { text: formatDuration(minutes), spokenText: formatSpokenDuration(minutes) };
 }
 

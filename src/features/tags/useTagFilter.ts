@@ -5,14 +5,18 @@ import { usePremium } from '@/features/billing/usePremium';
 import { ALL_TAGS, resolveTagFilter, type TagFilter } from './tagFilter';
 import { useTagLookup } from './useTags';
 
-/** Holds a filter, which is `ALL_TAGS` without premium and once its tag has been deleted. */
-export function useTagFilter(): [TagFilter, (filter: TagFilter) => void] {
+/** `chosenFilter`, or `ALL_TAGS` without premium and once its tag has been deleted. */
+export function useEffectiveTagFilter(chosenFilter: TagFilter): TagFilter {
   const isPremium = usePremium();
   const lookup = useTagLookup();
-  const [chosenFilter, setChosenFilter] = useState(ALL_TAGS);
-  const filter = useMemo(
+  return useMemo(
     () => (isPremium ? resolveTagFilter(chosenFilter, lookup) : ALL_TAGS),
     [isPremium, chosenFilter, lookup],
   );
-  return [filter, setChosenFilter];
+}
+
+/** The effective filter of one screen, and its setter. */
+export function useTagFilter(): [TagFilter, (filter: TagFilter) => void] {
+  const [chosenFilter, setChosenFilter] = useState(ALL_TAGS);
+  return [useEffectiveTagFilter(chosenFilter), setChosenFilter];
 }

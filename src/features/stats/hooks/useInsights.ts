@@ -2,13 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useWeekStart } from '@/features/preferences/useSettings';
+import { getDayRange } from '@/features/sessions/dayRange';
 import { useClockValue } from '@/shared/hooks/useClockValue';
 import { useToday } from '@/shared/hooks/useToday';
 import { MINUTE_MS, type TimeRange } from '@/shared/time';
 
 import { selectEntries, type FocusEntry } from '../rules/focusEntry';
 import { buildInsights, listTrendWeeks, type Insights } from '../rules/insights';
-import { getDayRange, getWeekRange } from '../rules/periods';
+import { getWeekRange } from '../rules/periods';
 import { compareWeeks, type WeekComparison } from '../rules/weekComparison';
 import type { RunningFocus } from '../runningFocus';
 import { listEntries } from '../statsRepository';

@@ -1,13 +1,8 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
-import { usePremium } from '@/features/billing/usePremium';
-import {
-  ALL_TAGS,
-  matchesTagFilter,
-  resolveTagFilter,
-  type TagFilter,
-} from '@/features/tags/tagFilter';
+import { ALL_TAGS, matchesTagFilter, type TagFilter } from '@/features/tags/tagFilter';
+import { useEffectiveTagFilter } from '@/features/tags/useTagFilter';
 import { useTagLookup } from '@/features/tags/useTags';
 
 import type { TagPredicate } from '../rules/focusEntry';
@@ -26,15 +21,14 @@ export function setStatsFilter(filter: TagFilter): void {
 
 /** The tag filter that Stats, Heatmap and Insights share. Without premium it passes everything. */
 export function useStatsFilter(): StatsFilter {
-  const isPremium = usePremium();
   const lookup = useTagLookup();
-  const chosenFilter = useChosenFilter((state) => state.filter);
-  return useMemo(() => {
-    const filter = isPremium ? resolveTagFilter(chosenFilter, lookup) : ALL_TAGS;
-    return {
+  const filter = useEffectiveTagFilter(useChosenFilter((state) => state.filter));
+  return useMemo(
+    () => ({
       filter,
       isFiltered: filter.kind !== 'all',
       matchesTag: (tagId) => matchesTagFilter(filter, lookup, tagId),
-    };
-  }, [isPremium, chosenFilter, lookup]);
+    }),
+    [filter, lookup],
+  );
 }

@@ -1,6 +1,7 @@
+import { getDayRange } from '@/features/sessions/dayRange';
 import { useToday } from '@/shared/hooks/useToday';
 
-import { getDayRange, isInRange } from '../rules/periods';
+import { isInRange } from '../rules/periods';
 import type { RunningFocus } from '../runningFocus';
 import { sumFocusSec } from '../statsRepository';
 import { useStatsQuery } from './useStatsQuery';

@@ -1,4 +1,5 @@
 import { PHASE_MIN_LIMIT } from '@/features/preferences/settings';
+import { getWholeMinutes } from '@/features/sessions/session';
 import { clamp } from '@/shared/limits';
 import type { TimeRange } from '@/shared/time';
 
@@ -11,14 +12,7 @@ import {
   listTrailingRanges,
   type WeekStart,
 } from './periods';
-import {
-  getCompletionRate,
-  sumEntries,
-  sumTotals,
-  toTotals,
-  toWholeMinutes,
-  type FocusTotals,
-} from './totals';
+import { getCompletionRate, sumEntries, sumTotals, toTotals, type FocusTotals } from './totals';
 import { compareWeeks, type WeekComparison } from './weekComparison';
 
 export const RATE_DAY_COUNT = 30;
@@ -100,7 +94,7 @@ function recommendShorterSessions(
   if ((getCompletionRate(totals) ?? 1) >= LOW_COMPLETION_RATE) return null;
   const abandoned = entries.filter((entry) => entry.status === 'abandoned');
   const plannedMin = getMedian(abandoned.map((entry) => entry.plannedMin));
-  const typicalStopMin = toWholeMinutes(getMedian(abandoned.map((entry) => entry.actualSec)));
+  const typicalStopMin = getWholeMinutes(getMedian(abandoned.map((entry) => entry.actualSec)));
   const reachableMin = Math.min(typicalStopMin, plannedMin - 1);
   const suggestedMin = clamp(reachableMin - (reachableMin % FOCUS_STEP_MIN), PHASE_MIN_LIMIT);
   if (suggestedMin >= plannedMin) return null;

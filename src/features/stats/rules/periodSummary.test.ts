@@ -1,4 +1,4 @@
-import { createSessionTombstone } from '@/features/sessions/session';
+import { createSessionTombstone, getWholeMinutes } from '@/features/sessions/session';
 import { createTagTombstone } from '@/features/tags/tag';
 import { buildSession, buildTag } from '@test/factories';
 import {
@@ -10,7 +10,7 @@ import {
 import { setTimeZone } from '@test/timeZone';
 
 import { EARLIEST_TIME } from './periods';
-import { getCompletionRate, toWholeMinutes } from './totals';
+import { getCompletionRate } from './totals';
 
 const now = '2026-03-04T20:00';
 const listMinutes = (bars) => bars.map((bar) => bar.focusSec / 60);
@@ -31,7 +31,7 @@ describe('totals', () => {
       buildSession('2026-03-04T09:00'),
       buildAbandonedSession('2026-03-04T10:00', 10),
     ]);
-    expect(toWholeMinutes(totals.focusSec)).toBe(35);
+    expect(getWholeMinutes(totals.focusSec)).toBe(35);
     expect(getCompletionRate(totals)).toBe(0.5);
   });
 
@@ -49,7 +49,7 @@ describe('totals', () => {
     const sessions = ['09:00', '10:00'].map((time) =>
       buildAbandonedSession(`2026-03-04T${time}`, 1.5),
     );
-    expect(toWholeMinutes((await readSummary('day', sessions)).totals.focusSec)).toBe(3);
+    expect(getWholeMinutes((await readSummary('day', sessions)).totals.focusSec)).toBe(3);
   });
 
   test('the running session counts once as focus time, and not in the completion rate', async () => {
@@ -58,7 +58,7 @@ describe('totals', () => {
     const { totals } = await readSummary('week', [buildSession('2026-03-04T09:00'), activeRow], {
       runningFocus,
     });
-    expect(toWholeMinutes(totals.focusSec)).toBe(35);
+    expect(getWholeMinutes(totals.focusSec)).toBe(35);
     expect(getCompletionRate(totals)).toBe(1);
   });
 
@@ -94,7 +94,7 @@ describe('totals', () => {
       const { totals } = await readSummary('week', [buildSession('2026-03-01T09:00')], {
         weekStart,
       });
-      expect(toWholeMinutes(totals.focusSec)).toBe(minutes);
+      expect(getWholeMinutes(totals.focusSec)).toBe(minutes);
     },
   );
 
@@ -178,7 +178,7 @@ describe('tags', () => {
 
   test('the Untagged filter includes the sessions of a deleted tag', async () => {
     const { totals } = await readSummary('day', sessions, { tags, filter: { kind: 'untagged' } });
-    expect(toWholeMinutes(totals.focusSec)).toBe(70);
+    expect(getWholeMinutes(totals.focusSec)).toBe(70);
   });
 
   test('the filter applies to the running session', async () => {

@@ -4,11 +4,11 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
 
+import { getDayRange } from '@/features/sessions/dayRange';
 import type { TimeRange } from '@/shared/time';
 
 export const PERIODS = ['day', 'week', 'month', 'all'] as const;
@@ -22,10 +22,6 @@ export const EARLIEST_TIME = Number.MIN_SAFE_INTEGER;
 const MIN_MONTH_BUCKET_COUNT = 6;
 const MAX_MONTH_BUCKET_COUNT = 24;
 const MAX_YEAR_BUCKET_COUNT = 20;
-
-export function getDayRange(time: number): TimeRange {
-  return { start: startOfDay(time).getTime(), end: startOfDay(addDays(time, 1)).getTime() };
-}
 
 export function getWeekRange(time: number, weekStart: WeekStart): TimeRange {
   const options = { weekStartsOn: weekStart === 'mon' ? 1 : 0 } as const;
@@ -50,18 +46,13 @@ export function getAllTimeRange(today: number): TimeRange {
 
 /** `dayCount` days, of which `today` is the last. */
 export function getRecentRange(today: number, dayCount: number): TimeRange {
-  return { start: startOfDay(addDays(today, 1 - dayCount)).getTime(), end: getDayRange(today).end };
+  return getDayRange(addDays(today, 1 - dayCount).getTime(), today);
 }
 
 /** The period that contains `time`. All time ends with that day. */
 export function getPeriodRange(period: Period, time: number, weekStart: WeekStart): TimeRange {
-  const getRange = {
-    day: getDayRange,
-    week: getWeekRange,
-    month: getMonthRange,
-    all: getAllTimeRange,
-  }[period];
-  return getRange(time, weekStart);
+  if (period === 'week') return getWeekRange(time, weekStart);
+  return { day: getDayRange, month: getMonthRange, all: getAllTimeRange }[period](time);
 }
 
 /** Every whole day from the one that contains `range.start`. */

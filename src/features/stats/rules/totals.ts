@@ -1,4 +1,4 @@
-import { MINUTE_SEC, type TimeRange } from '@/shared/time';
+import type { TimeRange } from '@/shared/time';
 
 import type { FocusEntry } from './focusEntry';
 import { isInRange } from './periods';
@@ -40,10 +40,6 @@ export function sumEntries(entries: FocusEntry[], range: TimeRange): FocusTotals
 /** From 0 to 1, or null without a finished session. */
 export function getCompletionRate(totals: FocusTotals): number | null {
   return totals.finishedCount === 0 ? null : totals.completedCount / totals.finishedCount;
-}
-
-export function toWholeMinutes(durationSec: number): number {
-  return Math.floor(durationSec / MINUTE_SEC);
 }
 
 /** The index of the first largest of `values`, or null when none is positive. */
