@@ -1,7 +1,8 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { openApp, restartApp, setDevSettings } from '../support/app';
 import { captureScreen, captureSizes, captureThemes } from '../support/screenshots';
+import { interceptDatabase } from './interceptDatabase';
 
 test('paywall purchase', async ({ page }) => {
   await openApp(page, { path: '/paywall' });
@@ -11,8 +12,30 @@ test('paywall purchase', async ({ page }) => {
   for (const purchaseOutcome of ['cancelled', 'pending', 'failed', 'purchased'] as const) {
     await setDevSettings(page, { purchaseOutcome });
     await page.getByRole('button', { name: 'Buy' }).click();
-    await captureScreen(page, `paywall-${purchaseOutcome}`);
+    const capture = purchaseOutcome === 'pending' ? captureSizes : captureScreen;
+    await capture(page, `paywall-${purchaseOutcome}`);
   }
+});
+
+test('paywall loading', async ({ page }) => {
+  await openApp(page, { now: '2026-03-27T16:00Z' });
+  const lockedChip = page.getByRole('button', { name: 'Tags, Premium' });
+  await expect(lockedChip).toBeVisible();
+  // A query delivers its result on a timer, so a paused clock keeps it loading.
+  await page.clock.pauseAt('2026-03-27T17:00Z');
+  await lockedChip.click();
+  await expect(page.getByText('Getting prices…')).toBeVisible();
+  await captureScreen(page, 'paywall-loading');
+});
+
+test('paywall purchasing', async ({ page }) => {
+  await openApp(page, { path: '/paywall' });
+  const buyButton = page.getByRole('button', { name: 'Buy' });
+  await expect(buyButton).toBeVisible();
+  await interceptDatabase(page, 'stall');
+  await buyButton.click();
+  await expect(page.getByText('Waiting for the store…')).toBeVisible();
+  await captureScreen(page, 'paywall-purchasing');
 });
 
 test('paywall of a subscriber', async ({ page }) => {

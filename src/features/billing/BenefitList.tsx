@@ -6,7 +6,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Palette from 'lucide-react-native/icons/palette';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconTile } from '@/shared/components/IconTile';
 import { Text } from '@/shared/components/Text';
@@ -22,6 +22,8 @@ const BENEFITS = [
   { icon: LockKeyhole, ...strings.benefits.sync },
   { icon: Palette, ...strings.benefits.themes },
 ];
+/** At the default font size. */
+const MIN_CELL_WIDTH = 120;
 
 export function BenefitList({ isUnlocked = false }: { isUnlocked?: boolean }): ReactElement {
   const { colors } = useTheme();
@@ -43,8 +45,34 @@ export function BenefitList({ isUnlocked = false }: { isUnlocked?: boolean }): R
   );
 }
 
+/** Titles only, in two columns, for a window that is too short for `BenefitList`. */
+export function BenefitGrid(): ReactElement {
+  const { colors } = useTheme();
+  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.grid}>
+      {BENEFITS.map(({ icon: Icon, title }) => (
+        <View key={title} style={[styles.cell, { minWidth }]}>
+          <Icon size={iconSize.md} color={colors.focusAccent} />
+          <Text variant="footnote" weight="semibold" style={styles.labels}>
+            {title}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

@@ -15,6 +15,7 @@ export function OutcomeBanner({
 }): ReactElement | null {
   switch (outcome) {
     case 'failed':
+    case 'saveFailed':
     case 'restoreFailed':
       return <Banner tone="error" icon={CircleAlert} message={strings.outcomes[outcome]} />;
     case 'pending':

@@ -42,10 +42,13 @@ export function PlanCard({ plan, saving, isSelected, onSelect }: PlanCardProps):
       </View>
       <Text variant="title">{plan.priceLabel}</Text>
       <View style={styles.line}>
-        <Text variant="footnote" color="textSecondary">
-          {period}
-        </Text>
-        {savingLabel && <Badge label={savingLabel} tone="focus" />}
+        {savingLabel ? (
+          <Badge label={savingLabel} tone="focus" />
+        ) : (
+          <Text variant="footnote" color="textSecondary">
+            {period}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -51,6 +51,13 @@ test.each([
   expect(screen.getByRole('button', { name: /Buy/ })).toBeOnTheScreen();
 });
 
+test('a paid purchase that cannot be saved is not reported as failed', async () => {
+  const { services } = await renderPaywall();
+  services.databaseFaults.failWrites = true;
+  await pressButton(/Buy/);
+  expect(screen.getByText(/^Your purchase went through/)).toBeOnTheScreen();
+});
+
 test('a pending purchase unlocks premium at the first foreground after its approval', async () => {
   const { services } = await renderPaywall({ purchaseOutcome: 'pending' });
   await pressButton(/Buy/);

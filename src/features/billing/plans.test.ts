@@ -16,3 +16,8 @@ test('a yearly plan that costs more than twelve months claims no saving', () => 
 test('a yearly plan with no monthly plan to compare claims no saving', () => {
   expect(getYearlySaving(year, [year])).toBe(0);
 });
+
+test('a saving of a whole percent is not rounded down further', () => {
+  const plan = { ...year, priceAmount: 48 };
+  expect(getYearlySaving(plan, [{ ...month, priceAmount: 5 }, plan])).toBe(0.2);
+});

@@ -4,8 +4,10 @@ import type { Plan } from '@/shared/services/billingService';
 export function getYearlySaving(plan: Plan, plans: Plan[]): number {
   const monthlyPlan = plans.find(({ period }) => period === 'month');
   if (plan.period !== 'year' || !monthlyPlan?.priceAmount) return 0;
-  const saving = 1 - plan.priceAmount / (12 * monthlyPlan.priceAmount);
-  return Math.max(0, Math.floor(saving * 100) / 100);
+  // In whole cents, since a floating-point 20% can fall just below 20 and round down to 19.
+  const fullCents = 12 * Math.round(100 * monthlyPlan.priceAmount);
+  const savedCents = fullCents - Math.round(100 * plan.priceAmount);
+  return Math.max(0, Math.floor((100 * savedCents) / fullCents) / 100);
 }
 
 export function sortYearlyFirst(plans: Plan[]): Plan[] {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { THEMES } from '@/shared/theme/themes';
-import { DAY_MS } from '@/shared/time';
+import { DAY_MS, MINUTE_MS } from '@/shared/time';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/screenActions';
+import { pressButtons } from '@test/screenActions';
 import { advanceTime, suspendApp } from '@test/time';
 
 import { createSubscription, expireSubscription, TEST_PLANS } from '../../../dev/fakeBilling';
@@ -19,7 +19,7 @@ test.each(['/heatmap', '/insights', '/tags', '/export', '/theme', '/sync'])(
 
 test('a purchase from the locked screen returns to the unlocked feature', async () => {
   await renderApp({ initialUrl: '/theme' });
-  for (const name of ['See Premium', /Buy/, 'Done']) await pressButton(name);
+  await pressButtons('See Premium', /Buy/, 'Done');
   expect(screen.getByRole('radio', { name: 'Sepia' })).toBeOnTheScreen();
 });
 
@@ -62,4 +62,14 @@ test('the theme falls back to light on a lapse and returns on renewal', async ()
   services.billingStore.setState({ subscription: createSubscription(TEST_PLANS.year, Date.now()) });
   await suspendApp(1000);
   expect(getTitle()).toHaveStyle({ color: THEMES.dark.colors.text });
+});
+
+test('a lapse does not interrupt a running focus', async () => {
+  const { services } = await renderApp({ premium: true });
+  await pressButtons('Start focus');
+  expireSubscription(services.billingStore, Date.now());
+  await suspendApp(10 * MINUTE_MS);
+
+  expect(screen.getByRole('button', { name: 'Tags, Premium' })).toBeOnTheScreen();
+  expect(screen.getByText('15:00', { includeHiddenElements: true })).toBeTruthy();
 });

@@ -1,8 +1,8 @@
 import type { Plan } from '@/shared/services/billingService';
 
 export const strings = {
-  title: 'See how you focus',
-  subtitle: 'Marzano Premium. No ads, ever.',
+  title: 'Marzano Premium',
+  subtitle: 'See how you focus best.',
   benefits: {
     insights: { title: 'Heatmap and insights', subtitle: 'Find your best hours' },
     tags: { title: 'Tags', subtitle: 'Know where the time went' },
@@ -35,6 +35,7 @@ export const strings = {
     cancelled: 'Purchase cancelled. You haven’t been charged.',
     pending: 'Your purchase is waiting for approval. Premium unlocks as soon as it goes through.',
     failed: 'The purchase didn’t go through. Try again.',
+    saveFailed: 'Your purchase went through, but this device couldn’t save it. Tap Restore.',
     restored: 'Premium restored.',
     nothingToRestore: 'We found no active subscription to restore.',
     restoreFailed: 'Couldn’t check your purchases. Check your connection and try again.',

@@ -9,7 +9,7 @@ import { useServices } from '@/shared/services/services';
 import { saveEntitlement } from './entitlementRepository';
 import { sortYearlyFirst } from './plans';
 
-type PurchaseOutcome = PurchaseResult['status'];
+type PurchaseOutcome = PurchaseResult['status'] | 'saveFailed';
 type RestoreOutcome = 'restored' | 'nothingToRestore' | 'signInRequired' | 'restoreFailed';
 export type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 
@@ -32,10 +32,13 @@ export function usePurchase(): {
   const { isPending, mutateAsync } = useMutation({
     async mutationFn(productId: string): Promise<PurchaseOutcome> {
       const result = await billing.purchase(productId);
-      if (result.status === 'purchased') {
+      if (result.status !== 'purchased') return result.status;
+      try {
         await database.write((tx) => saveEntitlement(tx, result.entitlement));
-        playHaptic('success');
+      } catch {
+        return 'saveFailed';
       }
+      playHaptic('success');
       return result.status;
     },
   });
