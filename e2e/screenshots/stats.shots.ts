@@ -7,24 +7,29 @@ import { buildSession, buildTag } from '@test/factories';
 
 import { openApp, restartApp, type OpenAppOptions } from '../support/app';
 import { captureScreen, captureSizes } from '../support/screenshots';
+import { interceptDatabase } from './interceptDatabase';
 
 const LOAD_TIMEOUT_MS = 60_000;
 const NOW = '2026-03-27T16:00Z';
 /** Text that appears once each period has loaded. */
 const PERIOD_MARKERS = { Day: /^Of daily goal/, Month: /^March 2026/, All: /^Best (month|year)/ };
 const PREMIUM_HISTORY = { now: NOW, premium: true, history: 1500 };
+const READ_FAULTS = [
+  { fault: 'stall', state: 'loading', label: /^Loading/ },
+  { fault: 'fail', state: 'error', label: /^Try again/ },
+] as const;
 
-/** Good mornings, abandoned afternoons and a quiet current week: all three recommendations. */
-function buildStrugglingHistory(): Session[] {
+/** Completed mornings, abandoned afternoons and a lower current week: all three recommendations. */
+function buildRecommendationHistory(): Session[] {
   return Array.from({ length: 45 }, (_, index) => index + 3).flatMap((daysAgo) => {
-    const at = (time: string): number => Date.parse(`2026-03-27T${time}Z`) - daysAgo * DAY_MS;
+    const getStart = (time: string): number => Date.parse(`2026-03-27T${time}Z`) - daysAgo * DAY_MS;
     const buildAbandoned = (time: string): Session =>
-      buildSession(at(time), 14 + (daysAgo % 6), { status: 'abandoned', plannedMin: 25 });
+      buildSession(getStart(time), 14 + (daysAgo % 6), { status: 'abandoned', plannedMin: 25 });
     return [
-      daysAgo % 9 === 0 ? buildAbandoned('09:05') : buildSession(at('09:05')),
-      daysAgo % 3 === 0 ? buildSession(at('11:10')) : buildAbandoned('11:10'),
+      daysAgo % 9 === 0 ? buildAbandoned('09:05') : buildSession(getStart('09:05')),
+      daysAgo % 3 === 0 ? buildSession(getStart('11:10')) : buildAbandoned('11:10'),
       ...(daysAgo % 2 === 0 ? [buildAbandoned('14:20')] : []),
-      daysAgo % 4 === 0 ? buildSession(at('16:30')) : buildAbandoned('16:30'),
+      daysAgo % 4 === 0 ? buildSession(getStart('16:30')) : buildAbandoned('16:30'),
     ];
   });
 }
@@ -111,6 +116,42 @@ test('stats without data', async ({ page }) => {
   }
 });
 
+for (const { fault, state, label } of READ_FAULTS) {
+  test(`stats ${state}`, async ({ page }) => {
+    await openApp(page, { now: NOW, premium: true });
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+    await interceptDatabase(page, fault);
+    await page.getByRole('tab', { name: 'Stats' }).click();
+    await expect(page.getByLabel(label)).toBeVisible();
+    await captureScreen(page, `stats-${state}`);
+  });
+
+  // Under the paywall, an unlocked screen has not read anything yet.
+  for (const route of ['heatmap', 'insights']) {
+    test(`${route} ${state}`, async ({ page }) => {
+      await openApp(page, { now: NOW, path: `/${route}` });
+      await page.getByRole('button', { name: 'See Premium' }).click();
+      await page.getByRole('button', { name: /^Buy/ }).click();
+      await expect(page.getByText('Welcome to Premium')).toBeVisible();
+      await interceptDatabase(page, fault);
+      await page.getByRole('button', { name: 'Done' }).click();
+      await expect(page.getByLabel(label)).toBeVisible();
+      await captureScreen(page, `${route}-${state}`);
+    });
+  }
+}
+
+test('heatmap with an empty span', async ({ page }) => {
+  const sessions = [buildSession('2025-11-03T09:00Z')];
+  await openApp(page, { now: NOW, premium: true, path: '/heatmap', sessions });
+  await page.getByRole('button', { name: /^Time span/ }).click();
+  await captureScreen(page, 'heatmap-spans');
+  await page.getByRole('radio', { name: 'Last 30 days' }).click();
+  await expect(page.getByRole('button', { name: 'Show all time' })).toBeVisible();
+  await captureScreen(page, 'heatmap-empty-span');
+});
+
 test('stats with little data and stray dates', async ({ page }) => {
   const starts = [
     '1970-01-02T09:00Z',
@@ -152,7 +193,7 @@ test('insights', async ({ page }) => {
     now: NOW,
     premium: true,
     path: '/insights',
-    sessions: buildStrugglingHistory(),
+    sessions: buildRecommendationHistory(),
   });
   await waitUntilLoaded(page);
   await captureSizes(page, 'insights');

@@ -13,11 +13,14 @@ const openHeatmap = (options) =>
     ...options,
   });
 
-test('the selection starts at the peak, and a screen reader steps to the next used cell', async () => {
+test('the selection starts at the peak', async () => {
   await openHeatmap();
   expect(await screen.findByText('50 min across 1 session')).toBeOnTheScreen();
+});
 
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+test('a screen reader steps to the next cell that has a session', async () => {
+  await openHeatmap();
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
@@ -36,6 +39,14 @@ test('a shorter time span leaves out older sessions', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Time span: All time' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Last 30 days' }));
   expect(await screen.findByLabelText('Monday, No focus')).toBeOnTheScreen();
+});
+
+test('a time span without sessions offers all time', async () => {
+  await openHeatmap({ sessions: sessions.slice(0, 1) });
+  fireEvent.press(await screen.findByRole('button', { name: 'Time span: All time' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Last 30 days' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Show all time' }));
+  expect(await screen.findByText('50 min across 1 session')).toBeOnTheScreen();
 });
 
 test('the empty state leads to the Timer', async () => {

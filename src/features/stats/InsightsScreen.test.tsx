@@ -27,12 +27,16 @@ test('a recommendation shows its evidence', async () => {
   ).toBeOnTheScreen();
 });
 
-test('one tap applies the shorter focus length, and Undo restores the previous one', async () => {
+test('one tap applies the shorter focus length', async () => {
   const { database } = await openInsights();
   fireEvent.press(await screen.findByRole('button', { name: 'Set focus to 15 min' }));
   expect(await screen.findByText('Focus is set to 15 min')).toBeOnTheScreen();
   expect((await database.read(readSettings)).focusMin).toBe(15);
+});
 
+test('Undo restores the previous focus length', async () => {
+  const { database } = await openInsights();
+  fireEvent.press(await screen.findByRole('button', { name: 'Set focus to 15 min' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
   await settle();
   expect((await database.read(readSettings)).focusMin).toBe(25);

@@ -1,14 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { ALL_TAGS } from '@/features/tags/tagFilter';
 import { MINUTE_MS } from '@/shared/time';
 import { buildSession, buildTag, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/screenActions';
 import { buildAbandonedSession } from '@test/stats';
-import { settle, suspendApp } from '@test/time';
+import { advanceTime, settle, suspendApp } from '@test/time';
 
 import { expireSubscription } from '../../../dev/fakeBilling';
-import { setStatsFilter } from './hooks/useStatsFilter';
+import { clearStatsFilter } from './hooks/useStatsFilter';
 
 const work = buildTag('Work');
 const study = buildTag('Study');
@@ -24,17 +24,17 @@ const openStats = (options) =>
   renderApp({ initialUrl: '/stats', now: '2026-03-04T10:00', ...options });
 const findTotal = (duration) => screen.findByLabelText(`Total focus: ${duration}`);
 
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
+async function pressWhenShown(role, name) {
+  await screen.findByRole(role, { name });
+  await pressControl(role, name);
 }
 
 async function selectFilter(name) {
-  await press('button', /^Filter by tag/);
-  await press('radio', name);
+  await pressWhenShown('button', /^Filter by tag/);
+  await pressWhenShown('radio', name);
 }
 
-afterEach(() => act(() => setStatsFilter(ALL_TAGS)));
+afterEach(() => act(clearStatsFilter));
 
 test('acceptance 7: filtering by Study leaves only Study sessions in the totals', async () => {
   await openStats({ premium: true, tags, sessions });
@@ -51,9 +51,9 @@ test('acceptance 9: an empty app has no completion rate, and History offers the 
   const { getPathname } = await openStats();
   expect(await screen.findByLabelText(/^Completion rate/)).toHaveTextContent(/^—/);
 
-  await press('tab', 'History');
+  await pressWhenShown('tab', 'History');
   expect(await screen.findByText('No sessions yet — start your first focus')).toBeOnTheScreen();
-  await press('button', 'Go to Timer');
+  await pressWhenShown('button', 'Go to Timer');
   expect(getPathname()).toBe('/');
 });
 
@@ -62,6 +62,39 @@ test('streaks ignore the tag filter and say so', async () => {
   await selectFilter('Study');
   expect(await screen.findByLabelText('Current streak: 1 day')).toBeOnTheScreen();
   expect(screen.getByText(/^Streaks count every session/)).toBeOnTheScreen();
+});
+
+test('a filtered chart has no goal line', async () => {
+  await openStats({ premium: true, tags, sessions });
+  expect(await screen.findByLabelText('Daily goal: 2 hours')).toBeOnTheScreen();
+  await selectFilter('Study');
+  expect(screen.queryByLabelText(/^Daily goal/)).toBeNull();
+});
+
+test('a filter that matches nothing offers to show all tags', async () => {
+  await openStats({ premium: true, tags, sessions });
+  await selectFilter('Untagged');
+  await pressWhenShown('button', 'Show all tags');
+  expect(await findTotal('2 hours 40 minutes')).toBeOnTheScreen();
+});
+
+test('one abandoned session among hundreds keeps the completion rate under 100%', async () => {
+  const completed = Array.from({ length: 300 }, () => buildSession('2026-03-02T09:00', 1));
+  await openStats({ sessions: [...completed, buildAbandonedSession('2026-03-03T09:00')] });
+  expect(await screen.findByLabelText('Completion rate: 99%')).toBeOnTheScreen();
+});
+
+test('Try again after a failed read also reloads the streaks', async () => {
+  const { database } = await openStats({ sessions });
+  await screen.findByLabelText('Current streak: 1 day');
+  const read = jest.spyOn(database, 'read').mockRejectedValue(new Error('disk I/O error'));
+  await act(() => insertSessions(database, [buildSession('2026-03-04T06:00', 120)]));
+  await screen.findByRole('button', { name: 'Try again' });
+  await advanceTime(1000);
+  read.mockRestore();
+
+  await pressWhenShown('button', 'Try again');
+  expect(await screen.findByLabelText('Current streak: 2 days')).toBeOnTheScreen();
 });
 
 test('a lapse of premium removes the tag filter', async () => {
@@ -85,36 +118,40 @@ test('a free user sees locked cards without premium data, which open the paywall
     screen.queryByText(/Work|Study|on last week|^Most on/, { includeHiddenElements: true }),
   ).toBeNull();
 
-  await press('button', 'Heatmap, Premium');
+  await pressWhenShown('button', 'Heatmap, Premium');
   expect(getPathname()).toBe('/paywall');
 });
 
 test('a free user’s totals cover sessions older than 30 days', async () => {
   await openStats({ sessions: [buildSession('2025-06-01T09:00', 45)] });
-  await press('radio', 'All');
+  await pressWhenShown('radio', 'All');
   expect(await findTotal('45 minutes')).toBeOnTheScreen();
 });
 
 test('pressing a bar describes it in the caption', async () => {
   await openStats({ sessions });
-  await press('button', 'Tuesday, 2 hours, 1 session');
+  await pressWhenShown('button', 'Tuesday, 2 hours, 1 session');
   expect(screen.getByText('Tuesday · 2h · 1 session')).toBeOnTheScreen();
 });
 
-test('paging stops at the oldest session and at the current period', async () => {
+test('paging back stops at the oldest session', async () => {
   await openStats({ sessions });
-  await press('button', 'Previous week');
+  await pressWhenShown('button', 'Previous week');
   expect(await findTotal('1 hour 40 minutes')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+});
 
-  await press('button', 'Next week');
+test('paging forward stops at the current period', async () => {
+  await openStats({ sessions });
+  await pressWhenShown('button', 'Previous week');
+  await pressWhenShown('button', 'Next week');
   expect(await screen.findByText('This week')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
 });
 
 test('the day and the streak roll over at midnight', async () => {
   await openStats({ now: '2026-03-04T23:59', sessions });
-  await press('radio', 'Day');
+  await pressWhenShown('radio', 'Day');
   await screen.findByLabelText('Current streak: 1 day');
 
   await suspendApp(2 * MINUTE_MS);
@@ -125,8 +162,8 @@ test('the day and the streak roll over at midnight', async () => {
 
 test('a session counts while it runs, and once when it has completed', async () => {
   await openStats({ initialUrl: '/' });
-  await press('button', 'Start focus');
-  await press('tab', 'Stats');
+  await pressWhenShown('button', 'Start focus');
+  await pressWhenShown('tab', 'Stats');
 
   await suspendApp(10.5 * MINUTE_MS);
   expect(await findTotal('10 minutes')).toBeOnTheScreen();
@@ -140,12 +177,12 @@ test('a session counts while it runs, and once when it has completed', async () 
 test('a hidden Stats tab reloads only when it is shown again', async () => {
   const { database } = await openStats({ sessions });
   await findTotal('2 hours 40 minutes');
-  await press('tab', 'Settings');
+  await pressWhenShown('tab', 'Settings');
 
   await act(() => insertSessions(database, [buildSession('2026-03-04T09:00', 20)]));
   await settle();
   expect(screen.getByText('2h 40m', { includeHiddenElements: true })).toBeTruthy();
 
-  await press('tab', 'Stats');
+  await pressWhenShown('tab', 'Stats');
   expect(await findTotal('3 hours')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { formatDate, formatWeekday, formatWeekdayIndex } from '@/shared/format/d
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber, formatPercent } from '@/shared/format/number';
 import { formatHour } from '@/shared/format/time';
+import { clamp } from '@/shared/limits';
 import type { TimeRange } from '@/shared/time';
 
 import type { HeatmapCell } from './rules/heatmap';
@@ -18,7 +19,7 @@ const MAX_AXIS_LABEL_COUNT = 7;
 /** A chart of more hours than this has a label every six hours instead of every three. */
 const MAX_DENSE_HOUR_COUNT = 15;
 
-/** The same fact for the eye and for a screen reader. */
+/** Visible text and its screen-reader equivalent. */
 export interface Description {
   text: string;
   spokenText: string;
@@ -45,9 +46,11 @@ export function describeFocus(
   };
 }
 
+/** Rounding never gives 100% with an abandoned session, or 0% with a completed one. */
 export function formatCompletionRate(totals: FocusTotals): string {
   const rate = getCompletionRate(totals);
-  return rate === null ? strings.noValue : formatPercent(rate);
+  if (rate === null) return strings.noValue;
+  return formatPercent(Number.isInteger(rate) ? rate : clamp(rate, { min: 0.01, max: 0.99 }));
 }
 
 export function formatHourRange(hour: number): string {

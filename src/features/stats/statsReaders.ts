@@ -7,7 +7,7 @@ import { addToHeatmapData, type HeatmapData } from './rules/heatmap';
 import {
   EARLIEST_TIME,
   getAllTimeRange,
-  getChartHorizon,
+  getChartCutoff,
   listAllTimeBuckets,
   listDays,
   type Period,
@@ -52,9 +52,9 @@ async function readAllTimeBuckets(
   firstStart: number,
   today: number,
 ): Promise<Pick<PeriodData, 'unit' | 'buckets'>> {
-  const horizon = getChartHorizon(today);
-  if (firstStart >= horizon) return listAllTimeBuckets(firstStart, today);
-  const chartStart = await findStartTime(tx, { ...getAllTimeRange(today), start: horizon });
+  const cutoff = getChartCutoff(today);
+  if (firstStart >= cutoff) return listAllTimeBuckets(firstStart, today);
+  const chartStart = await findStartTime(tx, { ...getAllTimeRange(today), start: cutoff });
   const { unit, buckets } = listAllTimeBuckets(chartStart ?? today, today);
   return { unit, buckets: [{ start: EARLIEST_TIME, end: buckets[0]!.start }, ...buckets] };
 }

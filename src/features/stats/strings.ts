@@ -39,7 +39,7 @@ export const strings = {
     },
     emptyFilter: 'No sessions match this filter',
   },
-  facts: {
+  metrics: {
     sessions: 'Sessions',
     dailyAverage: 'Daily average',
     sessionAverage: 'Per session',
@@ -108,7 +108,7 @@ export const strings = {
     title: 'Insights',
     locked: 'Your weekly trend, the hours you finish most, and advice drawn from your sessions.',
     summary: { title: 'Find your patterns', message: 'Your weekly trend and completion by hour.' },
-    moreRecommendations: (count: number): string => `${count} more`,
+    moreRecommendations: (count: number): string => formatCount(count, 'more tip'),
     empty: {
       title: 'No insights yet',
       message: `They come from your last ${TREND_WEEK_COUNT} weeks of focus.`,
@@ -138,7 +138,7 @@ export const strings = {
     bestHour: {
       title: (hour: string): string => `Plan hard work for ${hour}`,
       evidence: (completedCount: number, finishedCount: number, percent: string): string =>
-        `You completed ${completedCount} of the ${finishedCount} sessions you started in that hour (${percent}), your best rate of the last ${RATE_DAY_COUNT} days.`,
+        `You completed ${completedCount} of ${finishedCount} sessions (${percent}) in that hour, your most reliable one of the last ${RATE_DAY_COUNT} days.`,
     },
     droppingTrend: {
       title: 'Fit in one more session',

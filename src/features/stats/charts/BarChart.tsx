@@ -1,5 +1,5 @@
 import { Canvas, DashPathEffect, Line } from '@shopify/react-native-skia';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -40,15 +40,18 @@ interface BarChartProps {
   tone?: Tone;
   /** Shown over a chart that has no values. */
   emptyMessage?: string;
+  /** Shown under `emptyMessage`. */
+  emptyAction?: ReactNode;
 }
 
 /** Each bar is a labelled button, and dragging across the chart moves the selection. */
 export function BarChart(props: BarChartProps): ReactElement {
-  const { bars, selectedIndex, onSelect, guide, tone = 'focus', emptyMessage } = props;
+  const { bars, selectedIndex, onSelect, guide, tone = 'focus' } = props;
   const { colors, tones, isDark } = useTheme();
   const heightRatio = HEIGHT_RATIO[useWindowLayout().isTwoColumn ? 'twoColumn' : 'oneColumn'];
   const height = clamp(Math.round(useWindowDimensions().height * heightRatio), HEIGHT_LIMIT);
   const [{ width }, handleLayout] = useMeasuredSize();
+  const [hasDragged, setHasDragged] = useState(false);
   const isEmpty = bars.every((bar) => bar.value === null);
   const maxValue = Math.max(...bars.map((bar) => bar.value ?? 0), guide?.value ?? 0) || 1;
   const toHeight = (value: number): number => (value / maxValue) * (height - 1);
@@ -56,11 +59,11 @@ export function BarChart(props: BarChartProps): ReactElement {
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
   const guideY = height - toHeight(guide?.value ?? 0);
   const accent = tones[tone].color;
-  const restingColor = mixColors(accent, colors.card, isDark ? 0.4 : 0.32);
+  const unselectedColor = mixColors(accent, colors.card, isDark ? 0.4 : 0.32);
 
   function getBarColor({ value }: ChartBar, index: number): string {
     if (index === selectedIndex) return value === null ? colors.textSecondary : accent;
-    return value === null ? colors.inputBackground : restingColor;
+    return value === null ? colors.inputBackground : unselectedColor;
   }
 
   function selectBar(index: number): void {
@@ -69,18 +72,30 @@ export function BarChart(props: BarChartProps): ReactElement {
     onSelect(index);
   }
 
+  // Releasing a mouse after a drag also presses the bar on which the drag began.
+  function pressBar(index: number): void {
+    if (!hasDragged) selectBar(index);
+    setHasDragged(false);
+  }
+
   const drag = Gesture.Pan()
     .enabled(!isEmpty)
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() => setHasDragged(false))
+    .onStart(() => setHasDragged(true))
     .onUpdate(({ x }) => selectBar(findSlotIndex(x, width, bars.length)));
 
   return (
     <View style={styles.chart}>
       <View style={styles.fill}>
         <GestureDetector gesture={drag} touchAction="pan-y">
-          <View onLayout={handleLayout} collapsable={false} style={[styles.plot, { height }]}>
+          <View
+            onLayout={handleLayout}
+            collapsable={false}
+            style={[styles.plot, { minHeight: height }]}
+          >
             {width > 0 && (
               <Canvas style={StyleSheet.flatten([styles.canvas, { width, height }])}>
                 {bars.map((bar, index) => (
@@ -106,9 +121,12 @@ export function BarChart(props: BarChartProps): ReactElement {
               </Canvas>
             )}
             {isEmpty ? (
-              <Text color="textSecondary" align="center" style={styles.message}>
-                {emptyMessage}
-              </Text>
+              <View style={styles.empty}>
+                <Text color="textSecondary" align="center">
+                  {props.emptyMessage}
+                </Text>
+                {props.emptyAction}
+              </View>
             ) : (
               bars.map((bar, index) => (
                 <Pressable
@@ -116,7 +134,7 @@ export function BarChart(props: BarChartProps): ReactElement {
                   role="button"
                   aria-label={bar.spokenText}
                   aria-selected={index === selectedIndex}
-                  onPress={() => selectBar(index)}
+                  onPress={() => pressBar(index)}
                   style={styles.fill}
                 />
               ))
@@ -140,8 +158,8 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
   plot: { flexDirection: 'row' },
-  canvas: { position: 'absolute', pointerEvents: 'none' },
-  message: { flex: 1, alignSelf: 'center' },
+  canvas: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   guide: {
     height: GUIDE_LABEL_HEIGHT,
     marginTop: -GUIDE_LABEL_HEIGHT / 2,

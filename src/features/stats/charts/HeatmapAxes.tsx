@@ -40,7 +40,8 @@ export function HeatmapAxes(props: HeatmapAxesProps): ReactElement {
           color={weekday === selectedWeekday ? 'text' : 'textSecondary'}
           align={isHorizontal ? undefined : 'center'}
           numberOfLines={1}
-          maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+          // Seven labels fill the width of a small phone at the default size.
+          maxFontSizeMultiplier={isHorizontal ? AXIS_MAX_FONT_SCALE : 1}
         >
           {formatWeekdayIndex(weekday, 'short')}
         </Text>

@@ -24,7 +24,7 @@ interface HeatmapGridProps {
   onSelect(index: number): void;
 }
 
-/** Cells are too small to aim at, so the selection follows a drag or a screen reader's swipes. */
+/** Cells are below the minimum touch target, so the selection follows a drag or a screen reader's swipes. */
 export function HeatmapGrid(props: HeatmapGridProps): ReactElement {
   const { cells, isHorizontal, selectedIndex, onSelect } = props;
   const [size, handleLayout] = useMeasuredSize();

@@ -43,5 +43,10 @@ export function FilteredScreen({
 
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', columnGap: spacing.sm },
-  filterRow: { flexWrap: 'wrap', marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  filterRow: {
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
 });

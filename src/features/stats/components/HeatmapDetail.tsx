@@ -7,6 +7,7 @@ import { Text } from '@/shared/components/Text';
 import { useWindowLayout } from '@/shared/components/useWindowLayout';
 import { spacing, useTheme } from '@/shared/theme';
 
+import { AXIS_MAX_FONT_SCALE } from '../charts/AxisLabels';
 import { listLevelColors } from '../charts/HeatmapCanvas';
 import { HeatmapGrid } from '../charts/HeatmapGrid';
 import { describeCellFocus, formatCellName } from '../labels';
@@ -55,13 +56,13 @@ function Legend(): ReactElement {
   const levelColors = listLevelColors(useTheme());
   return (
     <View aria-hidden style={styles.legend}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}>
         {strings.heatmap.less}
       </Text>
       {levelColors.map((color) => (
         <View key={color} style={[styles.swatch, { backgroundColor: color }]} />
       ))}
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}>
         {strings.heatmap.more}
       </Text>
     </View>

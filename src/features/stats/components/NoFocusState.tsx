@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { ALL_TAGS } from '@/features/tags/tagFilter';
 import { EmptyState } from '@/shared/components/EmptyState';
 import type { IconComponent } from '@/shared/components/types';
 
-import { setStatsFilter, useStatsFilter } from '../hooks/useStatsFilter';
+import { clearStatsFilter, useStatsFilter } from '../hooks/useStatsFilter';
 import { strings } from '../strings';
 
 interface NoFocusStateProps {
@@ -19,7 +18,7 @@ interface NoFocusStateProps {
 /** Offers to clear the tag filter if there is one, and otherwise to start a session. */
 export function NoFocusState(props: NoFocusStateProps): ReactElement {
   if (useStatsFilter().isFiltered) {
-    const action = { label: strings.showAllTags, onPress: () => setStatsFilter(ALL_TAGS) };
+    const action = { label: strings.showAllTags, onPress: clearStatsFilter };
     return <EmptyState {...props} {...strings.emptyFilter} icon={SearchX} action={action} />;
   }
   return <EmptyState {...props} action={{ label: strings.startFocus, onPress: openTimer }} />;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePremium } from '@/features/billing/usePremium';
 import { getRequiredGoalMin } from '@/features/preferences/goalHistory';
 import { useSettings } from '@/features/preferences/useSettings';
+import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { useToday } from '@/shared/hooks/useToday';
 import { spacing } from '@/shared/theme';
@@ -13,7 +14,7 @@ import { BarChart } from '../charts/BarChart';
 import { useWeekComparison } from '../hooks/useInsights';
 import type { PeriodSelection } from '../hooks/usePeriodSelection';
 import type { PeriodStats } from '../hooks/usePeriodStats';
-import { useStatsFilter } from '../hooks/useStatsFilter';
+import { clearStatsFilter, useStatsFilter } from '../hooks/useStatsFilter';
 import {
   describeDuration,
   describeFocus,
@@ -27,7 +28,7 @@ import type { RunningFocus } from '../runningFocus';
 import { strings } from '../strings';
 import { ComparisonBadge } from './ComparisonBadge';
 import { Headline } from './Headline';
-import { PeriodFacts } from './PeriodFacts';
+import { PeriodMetrics } from './PeriodMetrics';
 import { PeriodNavigator } from './PeriodNavigator';
 
 interface PeriodCardProps {
@@ -84,8 +85,18 @@ export function PeriodCard({ selection, stats, runningFocus }: PeriodCardProps):
             ? strings.period.emptyFilter
             : strings.period.empty(period, isInRange(today, range))
         }
+        emptyAction={
+          isFiltered && (
+            <Button
+              variant="text"
+              size="small"
+              label={strings.showAllTags}
+              onPress={clearStatsFilter}
+            />
+          )
+        }
       />
-      <PeriodFacts stats={stats} />
+      <PeriodMetrics stats={stats} />
     </Card>
   );
 }

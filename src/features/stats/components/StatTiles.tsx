@@ -34,7 +34,7 @@ export function StatTiles({ totals, streaks }: StatTilesProps): ReactElement {
     days?: number,
   ): Pick<TileProps, 'value' | 'spokenText'> => ({
     value: days === undefined ? '…' : formatNumber(days),
-    spokenText: `${name}: ${days === undefined ? text.loading : strings.facts.days(days)}`,
+    spokenText: `${name}: ${days === undefined ? text.loading : strings.metrics.days(days)}`,
   });
 
   return (

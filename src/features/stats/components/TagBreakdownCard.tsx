@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -14,9 +14,12 @@ import { strings } from '../strings';
 import { CardHeader } from './CardHeader';
 
 const COLLAPSED_ROW_COUNT = 6;
+/** At the default font size. A row's figures wrap under a name that would get less. */
+const MIN_NAME_WIDTH = 100;
 
 export function TagBreakdownCard({ stats }: { stats: PeriodStats }): ReactElement {
   const { colors } = useTheme();
+  const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = stats.tagShares.map(({ tag, focusSec }) => ({
     key: tag?.id ?? 'untagged',
@@ -41,12 +44,16 @@ export function TagBreakdownCard({ stats }: { stats: PeriodStats }): ReactElemen
           aria-label={`${row.name}, ${row.duration.spokenText}, ${formatPercent(row.share)}`}
           style={styles.row}
         >
-          <ColorDot color={row.color} />
-          <Text style={styles.name}>{row.name}</Text>
-          <Text weight="semibold">{row.duration.text}</Text>
-          <Text variant="footnote" color="textSecondary" align="right" style={styles.share}>
-            {formatPercent(row.share)}
-          </Text>
+          <View style={[styles.tag, { flexBasis }]}>
+            <ColorDot color={row.color} />
+            <Text style={styles.name}>{row.name}</Text>
+          </View>
+          <View style={styles.figures}>
+            <Text weight="semibold">{row.duration.text}</Text>
+            <Text variant="footnote" color="textSecondary" align="right" style={styles.share}>
+              {formatPercent(row.share)}
+            </Text>
+          </View>
         </View>
       ))}
       {stats.tagShares.every(({ tag }) => tag === null) && (
@@ -71,8 +78,16 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10 },
   bar: { height: 10, flexDirection: 'row', gap: 2, marginBottom: 2 },
   segment: { minWidth: 2, borderRadius: radius.capsule },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  tag: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1, minWidth: 0 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   share: { minWidth: 36 },
   toggle: { marginVertical: -spacing.sm },
 });

@@ -19,6 +19,10 @@ export function setStatsFilter(filter: TagFilter): void {
   useChosenFilter.setState({ filter });
 }
 
+export function clearStatsFilter(): void {
+  setStatsFilter(ALL_TAGS);
+}
+
 /** The tag filter that Stats, Heatmap and Insights share. Without premium it passes everything. */
 export function useStatsFilter(): StatsFilter {
   const lookup = useTagLookup();

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Database } from '@/shared/database/database';
@@ -21,6 +21,7 @@ export interface StatsResult<Data> {
   /** Stays at the previous key's value while a new key loads. */
   data: Data | undefined;
   isError: boolean;
+  /** Reloads every visible statistic, since a failed database fails them together. */
   retry(): void;
 }
 
@@ -29,7 +30,8 @@ export function useStatsQuery<Data>(
   query: StatsQuery<Data>,
 ): StatsResult<Data> & { runningFocus: RunningFocus | null } {
   const database = useDatabase();
-  const { data, isError, refetch } = useQuery({
+  const queryClient = useQueryClient();
+  const { data, isError } = useQuery({
     queryKey: ['stats', ...query.queryKey],
     queryFn: async ({ signal }) => ({
       stored: await query.read(database, signal),
@@ -48,7 +50,7 @@ export function useStatsQuery<Data>(
     data: data?.stored,
     runningFocus: isOmitted ? lastFocus : null,
     isError,
-    retry: () => void refetch(),
+    retry: () => void queryClient.refetchQueries({ queryKey: ['stats'], type: 'active' }),
   };
 }
 

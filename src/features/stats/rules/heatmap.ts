@@ -129,8 +129,8 @@ function mergeHourTotals(
 function apportionMinutes(durationsMs: number[]): number[] {
   const minutes = durationsMs.map((durationMs) => Math.floor(durationMs / MINUTE_MS));
   const remaindersMs = durationsMs.map((durationMs) => durationMs % MINUTE_MS);
-  const spareMin = Math.floor(remaindersMs.reduce((sum, part) => sum + part) / MINUTE_MS);
+  const remainderMin = Math.floor(remaindersMs.reduce((sum, part) => sum + part) / MINUTE_MS);
   const indices = [...minutes.keys()].sort((a, b) => remaindersMs[b]! - remaindersMs[a]!);
-  for (const index of indices.slice(0, spareMin)) minutes[index]! += 1;
+  for (const index of indices.slice(0, remainderMin)) minutes[index]! += 1;
   return minutes;
 }

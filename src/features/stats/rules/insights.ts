@@ -95,8 +95,8 @@ function recommendShorterSessions(
   const abandoned = entries.filter((entry) => entry.status === 'abandoned');
   const plannedMin = getMedian(abandoned.map((entry) => entry.plannedMin));
   const typicalStopMin = getWholeMinutes(getMedian(abandoned.map((entry) => entry.actualSec)));
-  const reachableMin = Math.min(typicalStopMin, plannedMin - 1);
-  const suggestedMin = clamp(reachableMin - (reachableMin % FOCUS_STEP_MIN), PHASE_MIN_LIMIT);
+  const upperBoundMin = Math.min(typicalStopMin, plannedMin - 1);
+  const suggestedMin = clamp(upperBoundMin - (upperBoundMin % FOCUS_STEP_MIN), PHASE_MIN_LIMIT);
   if (suggestedMin >= plannedMin) return null;
   return { kind: 'shorterSessions', totals, typicalStopMin, suggestedMin };
 }

@@ -10,6 +10,7 @@ import {
 import { setTimeZone } from '@test/timeZone';
 
 import { EARLIEST_TIME } from './periods';
+import { getDailyAverageSec } from './periodSummary';
 import { getCompletionRate } from './totals';
 
 const now = '2026-03-04T20:00';
@@ -107,6 +108,13 @@ describe('totals', () => {
       expect((await readSummary(period, sessions)).totals.sessionCount).toBe(1);
     },
   );
+});
+
+test('the daily average runs from the day of the oldest session to today', async () => {
+  const first = buildSession('2026-03-03T09:00', 90);
+  const { today, readSummary } = await createTestStats({ now, sessions: [first] });
+  const { bars } = await readSummary('month');
+  expect(getDailyAverageSec(bars, first.startedAt, today)).toBe(45 * 60);
 });
 
 describe('hour bars', () => {

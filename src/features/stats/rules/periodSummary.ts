@@ -1,6 +1,7 @@
 import { setHours } from 'date-fns/setHours';
 
 import { getRequiredGoalMin, type GoalSettings } from '@/features/preferences/goalHistory';
+import { getDayRange } from '@/features/sessions/dayRange';
 import type { Tag } from '@/features/tags/tag';
 import { resolveTag, type TagLookup } from '@/features/tags/tagLookup';
 import { MINUTE_SEC, SECOND_MS, type TimeRange } from '@/shared/time';
@@ -76,6 +77,13 @@ export function findDefaultBarIndex(bars: Bar[], unit: BucketUnit, today: number
   const todayIndex = bars.findIndex((bar) => bar.start === today && bar.sessionCount > 0);
   if (unit === 'day' && todayIndex >= 0) return todayIndex;
   return findPeakIndex(bars.map((bar) => bar.focusSec));
+}
+
+/** Averages over the days from that of `firstStart`, the oldest session, to `today`. */
+export function getDailyAverageSec(dayBars: Bar[], firstStart: number, today: number): number {
+  const range = getDayRange(firstStart, today);
+  const countedBars = dayBars.filter((bar) => isInRange(bar.start, range));
+  return countedBars.reduce((sum, bar) => sum + bar.focusSec, 0) / Math.max(1, countedBars.length);
 }
 
 export function countMetDays(dayBars: Bar[], goals: GoalSettings): number {

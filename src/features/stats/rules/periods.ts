@@ -73,7 +73,7 @@ export function listTrailingRanges(
 }
 
 /** The all-time chart gives sessions before this time one bar, so a stray date cannot stretch it. */
-export function getChartHorizon(today: number): number {
+export function getChartCutoff(today: number): number {
   return startOfYear(addYears(today, 1 - MAX_YEAR_BUCKET_COUNT)).getTime();
 }
 

@@ -27,7 +27,7 @@ export function addToDailyFocus(
   let index = 0;
   while (index < startTimes.length) {
     const day = startOfDay(startTimes[index]!).getTime();
-    const certainDayEnd = day + MIN_DAY_LENGTH_MS;
+    const minDayEnd = day + MIN_DAY_LENGTH_MS;
     let focusSec = dailyFocus.get(day) ?? 0;
     do {
       focusSec += durationsSec[index]!;
@@ -35,7 +35,7 @@ export function addToDailyFocus(
     } while (
       index < startTimes.length &&
       startTimes[index]! >= day &&
-      startTimes[index]! < certainDayEnd
+      startTimes[index]! < minDayEnd
     );
     dailyFocus.set(day, focusSec);
   }
