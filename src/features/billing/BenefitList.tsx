@@ -67,7 +67,13 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'space-around',
+    gap: spacing.sm,
+  },
   cell: {
     flexGrow: 1,
     flexBasis: '45%',

@@ -84,7 +84,7 @@ function OfferScreen(): ReactElement {
           isShort && styles.shortContent,
         ]}
       >
-        <View style={[styles.benefits, isTwoColumn && styles.column]}>
+        <View style={[styles.benefits, isOfferPinned && styles.fill, isTwoColumn && styles.column]}>
           <PaywallHero />
           {height < MIN_LIST_HEIGHT ? <BenefitGrid /> : <BenefitList />}
         </View>
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
   twoColumns: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   shortContent: { alignItems: 'flex-start' },
+  fill: { flexGrow: 1 },
   column: { flex: 1 },
   benefits: { gap: spacing.md },
   purchase: { gap: spacing.md },
