@@ -1,14 +1,25 @@
-import { usePremium } from '@/features/billing/usePremium';
-import { useSettings } from '@/features/preferences/useSettings';
-import { resolveTag } from '@/features/tags/tagLookup';
-import { useTagLookup } from '@/features/tags/useTags';
 import { showToast } from '@/shared/components/toast';
+import type { WriteTransaction } from '@/shared/database/transaction';
 import { useDatabaseMutation } from '@/shared/database/useDatabase';
 
 import { setCompletionSummary } from './completionSummary';
 import type { TimerCommand, Transition } from './machine/commands';
+import { readNextTagId } from './nextTag';
 import { strings } from './strings';
 import { runTimerCommand } from './timerRepository';
+
+type StartCommand = Extract<TimerCommand, { type: 'start' }>;
+
+/** A start takes its tag from the database, which can be ahead of the last render. */
+export type UserCommand = Exclude<TimerCommand, StartCommand> | Omit<StartCommand, 'tagId'>;
+
+async function runUserCommand(
+  tx: WriteTransaction,
+  command: UserCommand,
+): Promise<Transition | null> {
+  if (command.type !== 'start') return runTimerCommand(tx, command);
+  return runTimerCommand(tx, { ...command, tagId: await readNextTagId(tx) });
+}
 
 function reportTransition(transition: Transition | null): void {
   const written = transition?.sessions ?? [];
@@ -16,13 +27,7 @@ function reportTransition(transition: Transition | null): void {
   if (written.some((session) => session.phase === 'focus')) setCompletionSummary(null);
 }
 
-export function useTimerCommand(): (command: TimerCommand) => void {
-  const { mutate } = useDatabaseMutation(runTimerCommand);
+export function useTimerCommand(): (command: UserCommand) => void {
+  const { mutate } = useDatabaseMutation(runUserCommand);
   return (command) => mutate(command, { onSuccess: reportTransition });
-}
-
-/** The tag of the next session: the last one chosen, while it can still be used. */
-export function useNextTagId(): string | null {
-  const tag = resolveTag(useTagLookup(), useSettings().selectedTagId);
-  return usePremium() && tag && !tag.archived ? tag.id : null;
 }

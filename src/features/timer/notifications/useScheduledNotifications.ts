@@ -32,7 +32,9 @@ export function useScheduledNotifications(): void {
       );
       await reconcileSchedule(notifier, isGranted ? schedule : [], clock.now());
     },
-    onError: () => showToast({ message: strings.notifications.failed }),
+    onError() {
+      if (state.session?.status === 'running') showToast({ message: strings.notifications.failed });
+    },
   });
 
   useEffect(() => reconcile(), [reconcile, state, settings, permission]);

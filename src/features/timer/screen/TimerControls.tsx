@@ -9,7 +9,6 @@ import { spacing } from '@/shared/theme';
 
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { strings } from '../strings';
-import { useNextTagId } from '../useTimerCommand';
 import { useTimerState } from '../useTimerState';
 import { PrimaryControl, SecondaryControl } from './ControlButtons';
 import { StopDialog } from './StopDialog';
@@ -17,7 +16,6 @@ import { useGuardedCommand } from './useGuardedCommand';
 
 export function TimerControls(): ReactElement {
   const { session, position, clockOffsetMs } = useTimerState();
-  const tagId = useNextTagId();
   const { runCommand, guardStyle } = useGuardedCommand();
   const { permission, requestPermission } = useNotificationPermission();
   // Holds an id, so the dialog closes by itself when that session ends.
@@ -28,7 +26,7 @@ export function TimerControls(): ReactElement {
 
   function handlePrimaryPress(): void {
     if (session) return runCommand({ type: isRunning ? 'pause' : 'resume', sessionId: session.id });
-    runCommand({ type: 'start', phase, tagId });
+    runCommand({ type: 'start', phase });
     if (permission === 'undetermined') requestPermission();
   }
 

@@ -10,10 +10,10 @@ import { useDatabaseMutation } from '@/shared/database/useDatabase';
 import { formatNumber } from '@/shared/format/number';
 import { layout, spacing } from '@/shared/theme';
 
+import { useNextTagId } from '../nextTag';
 import { strings } from '../strings';
 import { selectTag } from '../timerRepository';
 import { useRunningFocus } from '../useRunningFocus';
-import { useNextTagId } from '../useTimerCommand';
 import { useTimerState } from '../useTimerState';
 
 /** With larger text, the word "days" would crowd out the tag's name. */

@@ -7,6 +7,7 @@ import { renderApp } from '@test/renderApp';
 import { advanceTime, settle, suspendApp } from '@test/time';
 import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
 
+import { selectTag } from '../timerRepository';
 import * as goalCard from './GoalCard';
 
 const now = '2026-03-04T10:00';
@@ -222,6 +223,14 @@ describe('tag', () => {
     await pressTimerControl('Start focus');
 
     expect(await listSessions(database)).toMatchObject([{ tagId: expectedTagId }]);
+  });
+
+  test('chosen just before Start applies although the screen has not rendered it', async () => {
+    const { database } = await renderApp({ now, premium: true, tags: [tag] });
+    void database.write((tx) => selectTag(tx, tag.id));
+    await pressTimerControl('Start focus');
+
+    expect(await listSessions(database)).toMatchObject([{ tagId: tag.id }]);
   });
 });
 

@@ -3,11 +3,10 @@ import type { ViewStyle } from 'react-native';
 import { playHaptic } from '@/shared/haptics';
 import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 
-import type { TimerCommand } from '../machine/commands';
-import { useTimerCommand } from '../useTimerCommand';
+import { useTimerCommand, type UserCommand } from '../useTimerCommand';
 
 interface GuardedCommand {
-  runCommand(command: TimerCommand): void;
+  runCommand(command: UserCommand): void;
   /** Makes the controls ignore the second tap of a double tap. */
   guardStyle: ViewStyle;
 }
