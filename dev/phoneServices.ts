@@ -9,7 +9,7 @@ import type { DeviceServices } from './devServices';
 import { useDevSettings } from './devSettings';
 import { getServerUrl } from './serverUrl';
 
-/** The system knows nothing of the moved clock. */
+/** Removes the offset of the dev clock, which does not apply to the system clock. */
 function toSystemTime(devTime: number): number {
   return devTime - useDevSettings.getState().clockOffsetMs;
 }

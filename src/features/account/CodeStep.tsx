@@ -37,7 +37,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
   const error = verification.error ?? resend.error;
   const lockout = useLockout(error);
   const isCodeWrong = isApiError(error, 'unauthorized');
-  const isCodeVoid = lockout?.cause === 'wrongCodes';
+  const isCodeInvalidated = lockout?.cause === 'wrongCodes';
 
   function verifyCode(enteredCode: string): void {
     resend.reset();
@@ -76,8 +76,15 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         emphasis={email}
       />
       <View style={styles.field}>
-        <CodeInput value={code} onChange={changeCode} invalid={isCodeWrong} disabled={isCodeVoid} />
-        {!isCodeVoid && <CodeStatus isVerifying={verification.isPending} isWrong={isCodeWrong} />}
+        <CodeInput
+          value={code}
+          onChange={changeCode}
+          invalid={isCodeWrong}
+          disabled={isCodeInvalidated}
+        />
+        {!isCodeInvalidated && (
+          <CodeStatus isVerifying={verification.isPending} isWrong={isCodeWrong} />
+        )}
       </View>
       {lockout && <LockoutBanner {...lockout} />}
       {error && !isCodeWrong && !isApiError(error, 'rateLimited') && (

@@ -10,7 +10,7 @@ import { FormColumn } from './FormColumn';
 import { IconHeading } from './IconHeading';
 import { LockoutBanner } from './LockoutBanner';
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { isEmailShaped, normalizeEmail } from './signInRules';
+import { hasEmailFormat, normalizeEmail } from './signInRules';
 import { strings } from './strings';
 import { useLockout, useRequestCode } from './useSignIn';
 
@@ -46,7 +46,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       <FormTextField
         control={control}
         name="email"
-        rules={{ validate: (email) => isEmailShaped(email) || strings.email.invalid }}
+        rules={{ validate: (email) => hasEmailFormat(email) || strings.email.invalid }}
         label={strings.email.label}
         placeholder={strings.email.placeholder}
         hint={strings.email.hint}

@@ -6,7 +6,7 @@ import { isApiError } from '@/shared/api/apiError';
 import { Banner } from '@/shared/components/Banner';
 import type { Action } from '@/shared/components/types';
 
-import { describeError } from './describeError';
+import { describeRequestError } from './describeRequestError';
 
 interface RequestErrorBannerProps {
   error: Error;
@@ -15,5 +15,5 @@ interface RequestErrorBannerProps {
 
 export function RequestErrorBanner({ error, action }: RequestErrorBannerProps): ReactElement {
   const icon = isApiError(error, 'unreachable') ? WifiOff : CircleAlert;
-  return <Banner tone="error" icon={icon} message={describeError(error)} action={action} />;
+  return <Banner tone="error" icon={icon} message={describeRequestError(error)} action={action} />;
 }

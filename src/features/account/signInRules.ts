@@ -8,8 +8,8 @@ export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
 }
 
-/** Only the shape is checked here; the server decides which addresses it can send to. */
-export function isEmailShaped(email: string): boolean {
+/** Only the format is checked here; the server decides which addresses it can send to. */
+export function hasEmailFormat(email: string): boolean {
   return /^[^\s@]+@[^\s@]+\.[^\s@.]+$/.test(normalizeEmail(email));
 }
 
@@ -19,7 +19,7 @@ export function extractCode(text: string): string {
 }
 
 export interface Lockout {
-  /** `wrongCodes` also voids the pending code; after `requests` it can still be entered. */
+  /** `wrongCodes` also invalidates the pending code; after `requests` it can still be entered. */
   cause: 'wrongCodes' | 'requests';
   endsAt: number;
 }

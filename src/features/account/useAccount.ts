@@ -56,7 +56,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   });
 }
 
-/** Deletes the account and its cloud copy, then signs out. `describeError` explains a failure. */
+/** Deletes the account and its cloud copy, then signs out. `describeRequestError` explains a failure. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const services = useServices();
   return useMutation({

@@ -62,7 +62,7 @@ test('a backup in another encoding is refused', async () => {
 
 test('a CSV file is pointed to Import', async () => {
   await expect(parseContent(readImportFixture('forest.csv'))).rejects.toMatchObject({
-    isMisdirected: true,
+    isForOtherScreen: true,
   });
 });
 

@@ -79,7 +79,7 @@ async function readJson(file: PickedFile, onProgress: ProgressListener): Promise
   const text = await decodeUtf8(await file.readBytes(), onProgress);
   if (text === null || !hasBackupSignature(text)) {
     if (isCsvFile(file.name, text ?? ''))
-      throw new RefusedFileError(refusals.csv, { isMisdirected: true });
+      throw new RefusedFileError(refusals.csv, { isForOtherScreen: true });
     throw new RefusedFileError(text === null ? refusals.notUtf8 : refusals.notBackup);
   }
   try {

@@ -63,14 +63,14 @@ async function planSessions(
     for (const record of chunk) {
       const stored = storedSessions.get(record.id);
       const isFocus = record.phase === 'focus' && !record.deleted;
-      const wins = stored
+      const shouldWrite = stored
         ? record.updatedAt > stored.updatedAt && !timerIds.has(record.id)
         : !(isFocus && importedKeys.has(getDuplicateKey(record.startedAt, record.actualSec)));
-      if (wins) sessions.push(record);
+      if (shouldWrite) sessions.push(record);
 
-      if (isFocus && wins) sessionCounts[stored?.duplicateKey ? 'updated' : 'added'] += 1;
+      if (isFocus && shouldWrite) sessionCounts[stored?.duplicateKey ? 'updated' : 'added'] += 1;
       else if (isFocus) sessionCounts[stored?.deleted ? 'keptDeleted' : 'kept'] += 1;
-      else if (wins && stored?.duplicateKey) sessionCounts.removed += 1;
+      else if (shouldWrite && stored?.duplicateKey) sessionCounts.removed += 1;
     }
   });
   return { sessions, sessionCounts };
@@ -82,22 +82,25 @@ function planTags(
   records: Tag[],
 ): Pick<RestorePlan, 'tags' | 'omittedTagCount'> {
   const tagById = new Map(storedTags.map((tag) => [tag.id, tag]));
-  const winners = records.filter((tag) => tag.updatedAt > (tagById.get(tag.id)?.updatedAt ?? -1));
+  const newerTags = records.filter((tag) => tag.updatedAt > (tagById.get(tag.id)?.updatedAt ?? -1));
   const isAddition = (tag: Tag): boolean => !tag.deleted && tagById.get(tag.id)?.deleted !== false;
-  const additions = winners.filter(isAddition);
-  const changes = winners.filter((tag) => !isAddition(tag));
+  const additions = newerTags.filter(isAddition);
+  const changes = newerTags.filter((tag) => !isAddition(tag));
   for (const tag of changes) tagById.set(tag.id, tag);
 
   const liveTags = [...tagById.values()].filter((tag) => !tag.deleted);
   const nameKeys = new Set(liveTags.map((tag) => getTagNameKey(tag.name)));
   // Two devices that create tags offline can sync past the limit, and their backup must restore.
   const maxCount = Math.max(MAX_TAG_COUNT, records.filter((tag) => !tag.deleted).length);
-  const admitted: Tag[] = [];
+  const acceptedAdditions: Tag[] = [];
   for (const tag of additions) {
     const key = getTagNameKey(tag.name);
     if (!nameKeys.has(key) && nameKeys.size >= maxCount) continue;
     nameKeys.add(key);
-    admitted.push(tag);
+    acceptedAdditions.push(tag);
   }
-  return { tags: [...changes, ...admitted], omittedTagCount: additions.length - admitted.length };
+  return {
+    tags: [...changes, ...acceptedAdditions],
+    omittedTagCount: additions.length - acceptedAdditions.length,
+  };
 }

@@ -4,11 +4,11 @@ import { formatCount } from '@/shared/format/number';
 
 import { MAX_BACKUP_MB } from './backupFormat';
 
-const countSessions = (count: number): string => formatCount(count, 'session');
+const formatSessionCount = (count: number): string => formatCount(count, 'session');
 
 export const strings = {
   title: 'Backup',
-  countSessions,
+  formatSessionCount,
   start: {
     backUp: {
       title: 'Back up',
@@ -17,7 +17,7 @@ export const strings = {
       action: 'Create backup',
     },
     contents: (sessionCount: number, tagCount: number): string =>
-      `${countSessions(sessionCount)} · ${formatCount(tagCount, 'tag')}`,
+      `${formatSessionCount(sessionCount)} · ${formatCount(tagCount, 'tag')}`,
     restore: {
       title: 'Restore',
       detail: 'From a backup file',
@@ -84,7 +84,7 @@ export const strings = {
     message: (restoredCount: number, includesSettings: boolean): string => {
       const sessions =
         restoredCount > 0
-          ? `${countSessions(restoredCount)} restored.`
+          ? `${formatSessionCount(restoredCount)} restored.`
           : 'There were no sessions to add.';
       return `${sessions} ${includesSettings ? 'Your settings are back too.' : 'Your settings weren’t changed.'}`;
     },

@@ -16,15 +16,15 @@ import type { TimeRange } from '@/shared/time';
 
 import type { ExportFormat } from './buildExportFile';
 import { ExportNotice } from './ExportNotice';
-import { getPresetRange } from './exportPeriod';
+import { getPresetRange, type ExportPeriod } from './exportPeriod';
 import { readHistoryBounds, sumSelection } from './exportRepository';
 import { FormatPicker } from './FormatPicker';
-import { PeriodFields, type Period } from './PeriodFields';
+import { PeriodFields } from './PeriodFields';
 import { MAX_LISTED_SESSIONS } from './report/reportSummary';
 import { strings } from './strings';
 import { useExport } from './useExport';
 
-function usePeriodRange(period: Period): TimeRange {
+function usePeriodRange(period: ExportPeriod): TimeRange {
   const today = useToday();
   const weekStart = useWeekStart();
   const { data: historyBounds = null } = useDatabaseQuery({
@@ -37,7 +37,7 @@ function usePeriodRange(period: Period): TimeRange {
 }
 
 export function ExportScreen(): ReactElement {
-  const [period, setPeriod] = useState<Period>('thisMonth');
+  const [period, setPeriod] = useState<ExportPeriod>('thisMonth');
   const [filter, setFilter] = useTagFilter();
   const [format, setFormat] = useState<ExportFormat>('csv');
   const range = usePeriodRange(period);

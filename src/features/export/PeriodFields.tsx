@@ -11,17 +11,14 @@ import { useServices } from '@/shared/services/services';
 import { spacing } from '@/shared/theme';
 import type { TimeRange } from '@/shared/time';
 
-import { PRESETS, setFirstDay, setLastDay, type Preset } from './exportPeriod';
+import { PERIOD_PRESETS, setFirstDay, setLastDay, type ExportPeriod } from './exportPeriod';
 import { strings } from './strings';
 
-/** A range is a custom period. */
-export type Period = Preset | TimeRange;
-
 interface PeriodFieldsProps {
-  period: Period;
+  period: ExportPeriod;
   /** The days that `period` stands for. */
   range: TimeRange;
-  onChange(period: Period): void;
+  onChange(period: ExportPeriod): void;
 }
 
 export function PeriodFields({ period, range, onChange }: PeriodFieldsProps): ReactElement {
@@ -32,7 +29,7 @@ export function PeriodFields({ period, range, onChange }: PeriodFieldsProps): Re
     <View>
       <SectionLabel title={strings.period} />
       <View style={styles.presets}>
-        {PRESETS.map((preset) => (
+        {PERIOD_PRESETS.map((preset) => (
           <Chip
             key={preset}
             label={strings.presets[preset]}

@@ -7,7 +7,7 @@ import type { TimeRange } from '@/shared/time';
 
 import type { HistoryBounds } from './exportRepository';
 
-export const PRESETS = [
+export const PERIOD_PRESETS = [
   'thisWeek',
   'lastWeek',
   'thisMonth',
@@ -15,7 +15,10 @@ export const PRESETS = [
   'thisYear',
   'allTime',
 ] as const;
-export type Preset = (typeof PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+
+/** A range is a custom period. */
+export type ExportPeriod = PeriodPreset | TimeRange;
 
 interface PresetContext {
   today: number;
@@ -23,7 +26,7 @@ interface PresetContext {
   historyBounds: HistoryBounds | null;
 }
 
-export function getPresetRange(preset: Preset, context: PresetContext): TimeRange {
+export function getPresetRange(preset: PeriodPreset, context: PresetContext): TimeRange {
   const { today, weekStart, historyBounds } = context;
   const getWeekStart = (time: number): number =>
     startOfWeek(time, { weekStartsOn: weekStart === 'mon' ? 1 : 0 }).getTime();

@@ -28,7 +28,7 @@ export function planTags(
 ): TagPlan {
   const existingNameByKey = new Map(existingTags.map(({ name }) => [getTagNameKey(name), name]));
   const groupByKey = groupNames(sessionCountByName);
-  const takenKeys = new Set(groupByKey.keys());
+  const usedKeys = new Set(groupByKey.keys());
   const plan: TagPlan = {
     storedNameByName: new Map(),
     newNames: [],
@@ -41,7 +41,7 @@ export function planTags(
   );
   for (const { names, sessionCount } of groups) {
     const isLong = countCodePoints(names[0]) > MAX_TAG_NAME_LENGTH;
-    const name = isLong ? shortenName(names[0], takenKeys) : names[0];
+    const name = isLong ? shortenName(names[0], usedKeys) : names[0];
     const existingName = existingNameByKey.get(getTagNameKey(name));
     if (!existingName && existingTags.length + plan.newNames.length >= MAX_TAG_COUNT) {
       plan.untaggedSessionCount += sessionCount;
@@ -49,7 +49,7 @@ export function planTags(
     }
     if (!existingName) plan.newNames.push(name);
     if (isLong) plan.shortenedNameCount += 1;
-    takenKeys.add(getTagNameKey(name));
+    usedKeys.add(getTagNameKey(name));
     for (const spelling of names) plan.storedNameByName.set(spelling, existingName ?? name);
   }
   return plan;
@@ -72,14 +72,14 @@ function groupNames(sessionCountByName: Map<string, number>): Map<string, NameGr
  * Keeps both ends and appends a code for the whole name. The code tells similar names apart and
  * finds the same tag again in a later import, on any device, so its formula must never change.
  */
-function shortenName(name: string, takenKeys: Set<string>): string {
+function shortenName(name: string, usedKeys: Set<string>): string {
   const codePoints = Array.from(name);
   const end = codePoints.slice(-KEPT_END_LENGTH).join('').trimStart();
   for (let code = hashText(getTagNameKey(name)) % CODE_COUNT; ; code += 1) {
     const suffix = `…${end} ${code.toString(36).padStart(3, '0')}`;
     const start = codePoints.slice(0, MAX_TAG_NAME_LENGTH - countCodePoints(suffix)).join('');
     const shortName = start.trimEnd() + suffix;
-    if (!takenKeys.has(getTagNameKey(shortName))) return shortName;
+    if (!usedKeys.has(getTagNameKey(shortName))) return shortName;
   }
 }
 

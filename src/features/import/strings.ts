@@ -6,7 +6,7 @@ import { formatCount, formatNumber } from '@/shared/format/number';
 import { MAX_FILE_MB, MAX_ROW_COUNT } from './limits';
 import type { DateOrder, SkipCause } from './parser/types';
 
-const countSessions = (count: number): string => formatCount(count, 'session');
+const formatSessionCount = (count: number): string => formatCount(count, 'session');
 
 export const strings = {
   title: 'Import',
@@ -62,7 +62,7 @@ export const strings = {
     untagged: 'Focus',
     freePlan:
       'On the free plan, History lists the last 30 days. Your totals and streaks count everything.',
-    confirm: (count: number): string => `Import ${countSessions(count)}`,
+    confirm: (count: number): string => `Import ${formatSessionCount(count)}`,
   },
   adjustments: {
     duplicates: (count: number) => ({
@@ -78,11 +78,11 @@ export const strings = {
       detail: `To the first ${MAX_NOTE_LENGTH} characters`,
     }),
     untagged: (count: number) => ({
-      title: `${countSessions(count)} will be untagged`,
+      title: `${formatSessionCount(count)} will be untagged`,
       detail: `You can have ${MAX_TAG_COUNT} tags, so the most used are kept`,
     }),
     repeatedHour: (count: number) => ({
-      title: `${countSessions(count)} may be an hour off`,
+      title: `${formatSessionCount(count)} may be an hour off`,
       detail: 'The clocks went back that night, so the hour came twice',
     }),
   },
@@ -105,12 +105,12 @@ export const strings = {
     } satisfies Record<SkipCause, string>,
   },
   done: {
-    title: (count: number): string => `${countSessions(count)} imported`,
+    title: (count: number): string => `${formatSessionCount(count)} imported`,
     message: (source: string): string =>
       `Your time from ${source} now counts in your stats and streaks.`,
     viewHistory: 'View history',
     undo: 'Undo import',
     undone: 'Import undone',
   },
-  countSessions,
+  formatSessionCount,
 } as const;

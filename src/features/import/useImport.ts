@@ -24,7 +24,7 @@ interface ImportActions {
   pickFile(): Promise<void>;
   chooseDateOrder(file: PickedFile, dateOrder: DateOrder): Promise<void>;
   importFile(parsed: ParsedFile): Promise<void>;
-  revertImport(receipt: ImportReceipt): Promise<void>;
+  undoLastImport(receipt: ImportReceipt): Promise<void>;
 }
 
 export function useImport(): ImportActions {
@@ -63,7 +63,7 @@ export function useImport(): ImportActions {
           return { kind: 'done', receipt };
         },
       }),
-    revertImport: (receipt) =>
+    undoLastImport: (receipt) =>
       runJob({
         text: strings.jobs.undo,
         blocksNavigation: true,

@@ -20,7 +20,11 @@ export function getRequiredGoalMin(settings: GoalSettings, dayStart: number): nu
 }
 
 /** Returns `pastGoals` for replacing the current goal. Today keeps that goal only if it met it. */
-export function retireGoal(settings: GoalSettings, now: number, todayFocusSec: number): PastGoal[] {
+export function appendPastGoal(
+  settings: GoalSettings,
+  now: number,
+  todayFocusSec: number,
+): PastGoal[] {
   const { dailyGoalMin, pastGoals } = settings;
   const isMetToday = todayFocusSec >= dailyGoalMin * MINUTE_SEC;
   const endsAt = startOfDay(addDays(now, isMetToday ? 1 : 0)).getTime();

@@ -6,7 +6,7 @@ import { getUserStamp } from '@/shared/database/stamps';
 import { saveRecords } from '@/shared/database/syncedRecords';
 import type { Transaction, WriteTransaction } from '@/shared/database/transaction';
 
-import { retireGoal } from './goalHistory';
+import { appendPastGoal } from './goalHistory';
 import {
   clampSettings,
   DEFAULT_DEVICE_SETTINGS,
@@ -39,7 +39,7 @@ export async function updateSettings(
   );
 
   if (changedKeys.includes('dailyGoalMin')) {
-    next.pastGoals = retireGoal(current, tx.now, await sumTodayFocusSec(tx));
+    next.pastGoals = appendPastGoal(current, tx.now, await sumTodayFocusSec(tx));
   }
   if (changedKeys.some((key) => key in DEFAULT_SYNCED_SETTINGS)) {
     const previous = await tx.orm.select({ updatedAt: settings.updatedAt }).from(settings).get();

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { describeError } from '@/features/account/describeError';
+import { describeRequestError } from '@/features/account/describeRequestError';
 import { useDeleteAccount, useSignOut } from '@/features/account/useAccount';
 import { showToast } from '@/shared/components/toast';
 import { useDatabase } from '@/shared/database/useDatabase';
@@ -40,7 +40,7 @@ export function useDeleteAllData(): DeleteAllData {
 
   const { accountFailed, eraseFailed } = strings.deleteData;
   const failureMessage = deleteAccount.error
-    ? `${accountFailed} ${describeError(deleteAccount.error)}`
+    ? `${accountFailed} ${describeRequestError(deleteAccount.error)}`
     : eraseFailed;
   return {
     deleteAllData: deletion.mutateAsync,

@@ -87,7 +87,7 @@ export function MiniTimer(): ReactElement | null {
   );
 }
 
-/** The capsule is dark in every theme, so a light theme borrows the dark one's accents. */
+/** The capsule is dark in every theme, so a light theme uses the dark one's accents. */
 function getCapsuleTheme(theme: Theme): Theme {
   return theme.isDark ? theme : THEMES.dark;
 }

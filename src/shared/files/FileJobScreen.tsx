@@ -20,7 +20,7 @@ import type { FileJobStatus } from './useFileJobs';
 interface FileJobScreenProps {
   title: string;
   status: FileJobStatus;
-  /** Leads to the screen that takes a misdirected file. */
+  /** Opens the other screen when `RefusedFileError.isForOtherScreen` is true. */
   redirect: Action & { title: string };
   onPickFile(): Promise<void>;
 }
@@ -54,19 +54,19 @@ export function FileJobScreen({
       </OutcomeScreen>
     );
   }
-  const { message, isMisdirected } = status.error;
+  const { message, isForOtherScreen } = status.error;
   return (
     <OutcomeScreen
       screenTitle={title}
-      icon={isMisdirected ? Signpost : FileX}
-      tone={isMisdirected ? 'focus' : 'error'}
-      title={isMisdirected ? redirect.title : status.text.failureTitle}
+      icon={isForOtherScreen ? Signpost : FileX}
+      tone={isForOtherScreen ? 'focus' : 'error'}
+      title={isForOtherScreen ? redirect.title : status.text.failureTitle}
       message={message}
     >
-      {isMisdirected && <Button label={redirect.label} onPress={redirect.onPress} />}
+      {isForOtherScreen && <Button label={redirect.label} onPress={redirect.onPress} />}
       <Button
         label={strings.chooseAnotherFile}
-        variant={isMisdirected ? 'text' : 'primary'}
+        variant={isForOtherScreen ? 'text' : 'primary'}
         onPress={onPickFile}
       />
     </OutcomeScreen>

@@ -1,11 +1,11 @@
 /** A picked file that cannot be used. `message` gives the user the cause and the fix. */
 export class RefusedFileError extends Error {
   /** The file belongs on the other screen: a backup in Import, or a CSV file in Restore. */
-  readonly isMisdirected: boolean;
+  readonly isForOtherScreen: boolean;
 
-  constructor(message: string, { isMisdirected = false } = {}) {
+  constructor(message: string, { isForOtherScreen = false } = {}) {
     super(message);
     this.name = 'RefusedFileError';
-    this.isMisdirected = isMisdirected;
+    this.isForOtherScreen = isForOtherScreen;
   }
 }

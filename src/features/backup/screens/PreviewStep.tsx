@@ -63,7 +63,7 @@ export function PreviewStep({
           icon={Archive}
           source={text.source}
           fileName={fileName}
-          headline={strings.countSessions(sessionCount)}
+          headline={strings.formatSessionCount(sessionCount)}
           caption={
             sessionCount > 0 ? formatDateSpan(firstStartedAt, lastStartedAt) : text.noSessions
           }

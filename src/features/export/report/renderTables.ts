@@ -10,7 +10,7 @@ import { yieldToUi } from '@/shared/yieldToUi';
 import { strings } from '../strings';
 import { markup, type Markup } from './markup';
 import { formatDecimalHours, formatExactDuration, getTagColor, getTagName } from './reportFormat';
-import { MAX_LISTED_SESSIONS, type ReportSummary, type Totals } from './reportSummary';
+import { MAX_LISTED_SESSIONS, type ReportSummary, type ReportTotals } from './reportSummary';
 
 export interface SessionTableOptions {
   filter: TagFilter;
@@ -33,7 +33,7 @@ const TOTALS_HEADINGS = [columns.sessions, columns.completed, columns.hours, col
   (heading) => markup`<th class="number">${heading}</th>`,
 );
 
-function renderTotalsCells({ sessionCount, completedCount, focusSec }: Totals): Markup[] {
+function renderTotalsCells({ sessionCount, completedCount, focusSec }: ReportTotals): Markup[] {
   return [
     formatNumber(sessionCount),
     formatNumber(completedCount),
@@ -95,7 +95,7 @@ export async function renderDailyTable({ days, totals }: ReportSummary): Promise
 
 export async function renderSessionTable(
   sessions: SessionSummary[],
-  totals: Totals,
+  totals: ReportTotals,
   { filter, lookup, formatTime }: SessionTableOptions,
 ): Promise<Markup> {
   // A filtered report names its one tag in the heading, which leaves more width for the notes.

@@ -9,7 +9,7 @@ import type { SessionChunks } from '../csv/buildCsv';
 /** Above this count the table lists daily totals. */
 export const MAX_LISTED_SESSIONS = 5000;
 
-export interface Totals {
+export interface ReportTotals {
   sessionCount: number;
   completedCount: number;
   focusSec: number;
@@ -18,17 +18,17 @@ export interface Totals {
 /** Null is the key of untagged sessions. */
 export type SecondsByTag = Map<Tag | null, number>;
 
-export interface DayTotals extends Totals {
+export interface DayTotals extends ReportTotals {
   range: TimeRange;
   focusSecByTag: SecondsByTag;
 }
 
-export interface TagTotals extends Totals {
+export interface TagTotals extends ReportTotals {
   tag: Tag | null;
 }
 
 export interface ReportSummary {
-  totals: Totals;
+  totals: ReportTotals;
   /** Only the days that have sessions, oldest first. */
   days: DayTotals[];
   /** Most focus time first, with untagged sessions last. */
@@ -37,7 +37,7 @@ export interface ReportSummary {
   sessions: SessionSummary[] | null;
 }
 
-const ZERO_TOTALS: Totals = { sessionCount: 0, completedCount: 0, focusSec: 0 };
+const ZERO_TOTALS: ReportTotals = { sessionCount: 0, completedCount: 0, focusSec: 0 };
 
 /** `chunks` are sorted oldest first. */
 export async function summarizeSessions(
@@ -75,7 +75,7 @@ export function addTagSeconds(target: SecondsByTag, tag: Tag | null, focusSec: n
   target.set(tag, (target.get(tag) ?? 0) + focusSec);
 }
 
-function addSession(target: Totals, session: SessionSummary): void {
+function addSession(target: ReportTotals, session: SessionSummary): void {
   target.sessionCount += 1;
   target.completedCount += session.status === 'completed' ? 1 : 0;
   target.focusSec += session.actualSec;

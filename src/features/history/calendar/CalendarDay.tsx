@@ -37,7 +37,7 @@ export function CalendarDay({
     ? FILL_OPACITY.min + ((FILL_OPACITY.max - FILL_OPACITY.min) * focusSec) / maxFocusSec
     : 0;
   const backgroundColor = selected ? colors.focusAccent : applyOpacity(colors.focusAccent, opacity);
-  const restingColor = hasSessions ? 'text' : 'textSecondary';
+  const unselectedColor = hasSessions ? 'text' : 'textSecondary';
   const summary = hasSessions
     ? formatSpokenDuration(getWholeMinutes(focusSec))
     : strings.calendar.noSessions;
@@ -53,7 +53,7 @@ export function CalendarDay({
       <View style={[styles.day, { backgroundColor }]}>
         <Text
           weight={hasSessions || selected ? 'semibold' : 'regular'}
-          color={selected ? 'onAccent' : restingColor}
+          color={selected ? 'onAccent' : unselectedColor}
           maxFontSizeMultiplier={1.5}
           tabular
         >

@@ -15,7 +15,7 @@ import { formatDayTitle } from '../list/listItems';
 import { strings } from '../strings';
 import { formatTimeSpan } from './formatTimeSpan';
 
-function formatRemark(session: Session): string | null {
+function formatTimingDetail(session: Session): string | null {
   const pauseCount = session.runningIntervals.length - 1;
   if (pauseCount < 1) return session.manual ? strings.detail.manual : null;
   const pausedSec = (getEndTime(session) - session.startedAt) / SECOND_MS - session.actualSec;
@@ -27,7 +27,7 @@ export function SessionOverview({ session }: { session: Session }): ReactElement
   const today = useToday();
   const actualMin = getWholeMinutes(session.actualSec);
   const planned = strings.detail.planned(formatDuration(session.plannedMin));
-  const remark = formatRemark(session);
+  const timingDetail = formatTimingDetail(session);
 
   return (
     <Card style={styles.card}>
@@ -50,9 +50,9 @@ export function SessionOverview({ session }: { session: Session }): ReactElement
         <Text variant="footnote" color="textSecondary">
           {formatTimeSpan(session)}
         </Text>
-        {remark && (
+        {timingDetail && (
           <Text variant="footnote" color="textSecondary">
-            {remark}
+            {timingDetail}
           </Text>
         )}
       </View>

@@ -45,7 +45,7 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
   };
 
   /** A new entry's suggested start moves back to fit its minutes; a chosen start never moves. */
-  function fitSuggestedStart(): void {
+  function adjustSuggestedStart(): void {
     if (!isStartChosen) setValue('startedAt', limitStartTime(form.getValues(), clock.now()));
   }
 
@@ -79,7 +79,7 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
           rules={{
             validate: (_minutes, formValues) =>
               resolveTiming(formValues, session) !== null || strings.form.minutesError,
-            onChange: fitSuggestedStart,
+            onChange: adjustSuggestedStart,
           }}
           label={strings.form.minutes}
           trailing={
@@ -103,7 +103,7 @@ export function TimingFields({ form, session }: TimingProps): ReactElement {
                 selected={preset === minutes}
                 onPress={() => {
                   setValue('minutes', preset, { shouldDirty: true, shouldValidate: true });
-                  fitSuggestedStart();
+                  adjustSuggestedStart();
                 }}
               />
             ))}

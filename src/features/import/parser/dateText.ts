@@ -23,9 +23,10 @@ export function parseDateText(text: string): DateReadings {
   if (tokens.length !== 3) return NO_READINGS;
   const [first, second, third] = tokens as [string, string, string];
 
-  if (/^\d{4}$/.test(first)) return readInEveryOrder(createDay(first, second, third));
-  if (findName(MONTHS, first) !== -1) return readInEveryOrder(createDay(third, first, second));
-  if (findName(MONTHS, second) !== -1) return readInEveryOrder(createDay(third, second, first));
+  if (/^\d{4}$/.test(first)) return createUniformReadings(createDay(first, second, third));
+  if (findName(MONTHS, first) !== -1) return createUniformReadings(createDay(third, first, second));
+  if (findName(MONTHS, second) !== -1)
+    return createUniformReadings(createDay(third, second, first));
   return {
     dmy: createDay(third, second, first),
     mdy: createDay(third, first, second),
@@ -33,7 +34,7 @@ export function parseDateText(text: string): DateReadings {
   };
 }
 
-function readInEveryOrder(dayMs: number | null): DateReadings {
+function createUniformReadings(dayMs: number | null): DateReadings {
   return { dmy: dayMs, mdy: dayMs, ymd: dayMs };
 }
 

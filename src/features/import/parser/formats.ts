@@ -1,6 +1,6 @@
 import { quoteGoodtimeText } from './quoteGoodtimeText';
 import type { RowReader } from './RowReader';
-import { measureSpan, countBackFromEnd, countFromStart } from './timing';
+import { getTimingFromSpan, getTimingFromEnd, getTimingFromStart } from './timing';
 import type { RowValues } from './types';
 
 /** A column that is read but not required is blank when the file lacks it. */
@@ -33,7 +33,7 @@ const MARZANO: ImportFormat = {
   isBreak: (row) =>
     row.hasValue('phase') && row.readKeyword('phase', { focus: false, break: true }),
   readRow: (row) => ({
-    timing: countFromStart(
+    timing: getTimingFromStart(
       row.readInstants('date', 'start'),
       row.readMinutes('actual_min'),
       (dayOffset) => (row.hasValue('end') ? row.findInstants('date', 'end', dayOffset) : []),
@@ -54,7 +54,7 @@ const GOODTIME_3: ImportFormat = {
   repairText: quoteGoodtimeText,
   isBreak: (row) => row.readKeyword('is_break', BOOLEANS),
   readRow: (row) => ({
-    timing: countBackFromEnd(
+    timing: getTimingFromEnd(
       row.readInstants('end'),
       row.readMinutes('duration'),
       row.hasValue('interruptions') ? row.readMinutes('interruptions') : 0,
@@ -70,7 +70,7 @@ const GOODTIME_2: ImportFormat = {
   dateColumns: ['time-of-completion'],
   unquotedColumn: 'label',
   readRow: (row) => ({
-    timing: countBackFromEnd(
+    timing: getTimingFromEnd(
       row.readInstants('time-of-completion'),
       row.readMinutes('duration'),
       0,
@@ -86,7 +86,7 @@ const FOREST: ImportFormat = {
   dateColumns: ['Start Time', 'End Time'],
   lastBooleanColumn: 'Is Success',
   readRow: (row) => ({
-    timing: measureSpan(row.readInstants('Start Time'), row.readInstants('End Time')),
+    timing: getTimingFromSpan(row.readInstants('Start Time'), row.readInstants('End Time')),
     status: row.readKeyword('Is Success', BOOLEANS) ? 'completed' : 'abandoned',
     tagName: row.readText('Tag').replace(/^Unset$/i, ''),
     note: row.readText('Note'),
@@ -99,7 +99,7 @@ const CLOCKIFY: ImportFormat = {
   dateColumns: ['Start Date', 'End Date'],
   isBreak: (row) => row.readText('Type').toLowerCase() === 'break',
   readRow: (row) => ({
-    timing: measureSpan(
+    timing: getTimingFromSpan(
       row.readInstants('Start Date', 'Start Time'),
       row.readInstants('End Date', 'End Time'),
     ),
@@ -121,7 +121,7 @@ const TOGGL_TRACK_WITH_STOP: ImportFormat = {
   requiredColumns: ['Start date', 'Start time', 'Stop date', 'Stop time'],
   dateColumns: ['Start date', 'Stop date'],
   readRow: (row) => ({
-    timing: measureSpan(
+    timing: getTimingFromSpan(
       row.readInstants('Start date', 'Start time'),
       row.readInstants('Stop date', 'Stop time'),
     ),

@@ -13,7 +13,7 @@ const QUOTED_PATTERN = new RegExp(`^${QUOTED}$`);
 
 /**
  * Through 3.3.0 Goodtime quotes nothing, so a comma or line break in a label or note splits its
- * row, and a quotation mark can swallow the rows after it. Rows in another layout are unchanged.
+ * row, and a quotation mark can merge the following rows into it. Rows in another layout are unchanged.
  */
 export function quoteGoodtimeText(text: string): string {
   return text.replace(

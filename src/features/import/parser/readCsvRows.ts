@@ -57,7 +57,7 @@ export async function readCsvRows(
     const records = parseWindow(text, offset, dialect);
     for (const { cells, hasQuoteError } of records) {
       rowNumber += 1;
-      // An unbalanced quote swallows the rows after it, so skipping its row would hide them.
+      // An unbalanced quote merges the following rows into this one, so it cannot be skipped.
       if (hasQuoteError) throw new RefusedFileError(refusals.unclosedQuote(rowNumber));
       if (rowNumber > headerRowNumber && !cells.every(isBlank)) rows.push({ rowNumber, cells });
     }

@@ -25,7 +25,7 @@ export function readSession(
   try {
     if (format.isBreak?.(reader)) return { rowNumber, cause: 'break', reason: skipReasons.break };
     const { timing, status = 'completed', plannedMin, tagName, note } = format.readRow(reader);
-    const cause = findTimingFault(timing, now);
+    const cause = findTimingSkipCause(timing, now);
     if (cause) return { rowNumber, cause, reason: skipReasons[cause] };
 
     const storedNote = note && normalizeNote(note);
@@ -44,7 +44,7 @@ export function readSession(
   }
 }
 
-function findTimingFault(
+function findTimingSkipCause(
   { startedAt, endedAt, actualSec }: Timing,
   now: number,
 ): 'endBeforeStart' | 'tooShort' | 'tooLong' | 'future' | null {

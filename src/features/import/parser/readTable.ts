@@ -37,7 +37,7 @@ export async function readTable(file: PickedFile, onProgress?: ProgressListener)
 }
 
 async function readText(file: PickedFile, onProgress: ProgressListener): Promise<string> {
-  const backupError = new RefusedFileError(refusals.backup, { isMisdirected: true });
+  const backupError = new RefusedFileError(refusals.backup, { isForOtherScreen: true });
   if (file.sizeBytes > MAX_FILE_BYTES) {
     throw /^marzano.*\.json$/i.test(file.name)
       ? backupError

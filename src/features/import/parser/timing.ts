@@ -9,7 +9,7 @@ interface Span {
 }
 
 /** For a row with a start and an end. `actualSec` is negative when it ends before it starts. */
-export function measureSpan(starts: Instants, ends: Instants): Timing {
+export function getTimingFromSpan(starts: Instants, ends: Instants): Timing {
   const [span = { startedAt: starts[0], endedAt: ends[0] }, later] = findShortestSpans(
     starts,
     ends,
@@ -24,7 +24,7 @@ export function measureSpan(starts: Instants, ends: Instants): Timing {
 }
 
 /** For a row with an end, the minutes of focus and the minutes of pauses. */
-export function countBackFromEnd(ends: Instants, actualMin: number, pausedMin: number): Timing {
+export function getTimingFromEnd(ends: Instants, actualMin: number, pausedMin: number): Timing {
   const [endedAt, laterEnd = endedAt] = ends;
   return {
     startedAt: endedAt - Math.round((actualMin + pausedMin) * MINUTE_SEC) * SECOND_MS,
@@ -36,7 +36,7 @@ export function countBackFromEnd(ends: Instants, actualMin: number, pausedMin: n
 }
 
 /** For a row with a start, the minutes of focus and an end that has no date of its own. */
-export function countFromStart(
+export function getTimingFromStart(
   starts: Instants,
   actualMin: number,
   findEnds: (dayOffset: number) => readonly number[],

@@ -15,7 +15,7 @@ import { StartStep } from './StartStep';
 const REDIRECT = { ...strings.redirect, onPress: () => router.replace('/backup') };
 
 export function ImportScreen(): ReactElement {
-  const { step, status, pickFile, chooseDateOrder, importFile, revertImport } = useImport();
+  const { step, status, pickFile, chooseDateOrder, importFile, undoLastImport } = useImport();
 
   if (status) {
     return (
@@ -29,7 +29,7 @@ export function ImportScreen(): ReactElement {
   }
   switch (step?.kind) {
     case undefined:
-      return <StartStep onPickFile={pickFile} onUndo={revertImport} />;
+      return <StartStep onPickFile={pickFile} onUndo={undoLastImport} />;
     case 'dateOrder':
       return (
         <DateOrderStep
@@ -55,7 +55,7 @@ export function ImportScreen(): ReactElement {
           <Button
             label={strings.done.undo}
             variant="text"
-            onPress={() => revertImport(step.receipt)}
+            onPress={() => undoLastImport(step.receipt)}
           />
           <Button label={strings.done.viewHistory} onPress={() => router.dismissTo('/history')} />
         </OutcomeScreen>

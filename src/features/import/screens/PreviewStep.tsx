@@ -98,7 +98,7 @@ function Summary({ fileName, parsed, plan }: Preview): ReactElement {
       icon={FileSpreadsheet}
       source={text.source(parsed.source)}
       fileName={fileName}
-      headline={hasSessions ? strings.countSessions(plan.sessions.length) : text.nothingNew}
+      headline={hasSessions ? strings.formatSessionCount(plan.sessions.length) : text.nothingNew}
       caption={hasSessions ? formatDateSpan(plan.firstStartedAt, plan.lastStartedAt) : emptyCaption}
       figures={[
         {

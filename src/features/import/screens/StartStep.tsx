@@ -40,7 +40,7 @@ export function StartStep({ onPickFile, onUndo }: StartStepProps): ReactElement 
         lastImport ? (
           <Section title={text.lastImport}>
             <Row
-              title={strings.countSessions(lastImport.sessionIds.length)}
+              title={strings.formatSessionCount(lastImport.sessionIds.length)}
               subtitle={text.lastImportSource(lastImport.source)}
               trailing={
                 <Button

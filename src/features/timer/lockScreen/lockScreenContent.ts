@@ -56,7 +56,7 @@ function getRunningContent(
   };
 }
 
-/** `state` may lag behind `now`: a phase that has ended is passed over. */
+/** `state` may lag behind `now`: a phase that has ended is skipped. */
 export function getLockScreenContent(
   state: TimerState,
   settings: Settings,

@@ -7,7 +7,7 @@ import { useServices } from '@/shared/services/services';
 import { useTimerState } from '../useTimerState';
 import { getLockScreenContent } from './lockScreenContent';
 
-/** Keeps the lock screen in step with the timer. A refusal is logged and affects nothing else. */
+/** Updates the lock screen from the timer state. A rejection is logged and affects nothing else. */
 export function useLockScreen(): void {
   const { clock, lockScreen } = useServices();
   const state = useTimerState();

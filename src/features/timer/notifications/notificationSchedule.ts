@@ -23,7 +23,9 @@ export function buildSchedule(state: TimerState, settings: Settings): ScheduledN
       describeCompletion(phase, phases[index + 1], settings),
     ];
     const subject = { sessionId: phase.session.id, plannedMin: phase.session.plannedMin };
-    return contents.map((content) => addId({ ...content, soundOn: settings.soundOn, subject }));
+    return contents.map((content) =>
+      assignNotificationId({ ...content, soundOn: settings.soundOn, subject }),
+    );
   });
 }
 
@@ -83,7 +85,9 @@ function pickMessage(sessionId: string): string {
   return messages[parseInt(sessionId.slice(0, 8), 16) % messages.length]!;
 }
 
-function addId(notification: Omit<ScheduledNotification, 'id'>): ScheduledNotification {
+function assignNotificationId(
+  notification: Omit<ScheduledNotification, 'id'>,
+): ScheduledNotification {
   const digest = createNameBasedUuid(JSON.stringify(notification), createNameBasedUuid.URL);
   return { ...notification, id: `${notification.fireAt}_${digest}` };
 }

@@ -26,7 +26,7 @@ export function NoteSheet({ session, onClose }: NoteSheetProps): ReactElement {
     updateSession(tx, session.id, { note }),
   );
 
-  const submit = form.handleSubmit(async ({ note }) => {
+  const submitForm = form.handleSubmit(async ({ note }) => {
     if (!(await saveNote(note))) showToast({ message: strings.summary.sessionDeleted });
     onClose();
   });
@@ -37,7 +37,7 @@ export function NoteSheet({ session, onClose }: NoteSheetProps): ReactElement {
         visible
         title={strings.summary.noteTitle}
         onDismiss={isDirty ? () => setIsDiscarding(true) : onClose}
-        footer={<Button label={strings.summary.saveNote} onPress={() => submit()} />}
+        footer={<Button label={strings.summary.saveNote} onPress={() => submitForm()} />}
       >
         <FormTextField
           control={form.control}

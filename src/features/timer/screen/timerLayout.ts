@@ -56,7 +56,7 @@ function getOneColumnLayout({ width, height }: AvailableSpace): TimerLayout {
   const isCompact = height < COMPACT_MAX_HEIGHT;
   const reservedHeight =
     GOAL_CARD_HEIGHT + (isCompact ? COMPACT_CHROME_HEIGHT : CHROME_HEIGHT + BANNER_HEIGHT);
-  const dialSize = fitDial(width, height - reservedHeight);
+  const dialSize = getDialSize(width, height - reservedHeight);
   return {
     styles: {
       phase: { marginTop: clamp((height - reservedHeight - dialSize) * 0.6, HEADER_GAP_LIMIT) },
@@ -79,7 +79,7 @@ function getLandscapePhoneLayout({ width, height }: AvailableSpace): TimerLayout
       controls: END_COLUMN,
       cards: END_COLUMN,
     },
-    dialSize: fitDial(width / 2, height - spacing.lg),
+    dialSize: getDialSize(width / 2, height - spacing.lg),
     isCompact: true,
     showsSessions: false,
   };
@@ -87,7 +87,7 @@ function getLandscapePhoneLayout({ width, height }: AvailableSpace): TimerLayout
 
 /** The dial and its controls beside today's sessions. */
 function getWideTabletLayout({ width, height }: AvailableSpace): TimerLayout {
-  const dialSize = fitDial(width / 2, height - CHROME_HEIGHT);
+  const dialSize = getDialSize(width / 2, height - CHROME_HEIGHT);
   const dialHeight = dialSize + 2 * DIAL_MARGIN;
   const columnHeight = PHASE_INDICATOR_HEIGHT + dialHeight + CONTROLS_HEIGHT;
   const minHeight = Math.max(height, columnHeight);
@@ -107,6 +107,6 @@ function getWideTabletLayout({ width, height }: AvailableSpace): TimerLayout {
   };
 }
 
-function fitDial(columnWidth: number, maxHeight: number): number {
+function getDialSize(columnWidth: number, maxHeight: number): number {
   return Math.round(clamp(Math.min(columnWidth * DIAL_WIDTH_RATIO, maxHeight), DIAL_SIZE_LIMIT));
 }

@@ -3,7 +3,7 @@ import { ApiError } from '@/shared/api/apiError';
 import { strings } from './strings';
 
 /** Tells the user why a request failed and what to do next. */
-export function describeError(error: Error): string {
+export function describeRequestError(error: Error): string {
   if (!(error instanceof ApiError)) return strings.errors.unexpected;
   switch (error.kind) {
     case 'unreachable':
