@@ -28,7 +28,6 @@ interface StackScreenProps {
   footer?: ReactNode;
   /** Allows the two-column width. */
   wide?: boolean;
-  scrollable?: boolean;
   gap?: number;
   children: ReactNode;
 }
@@ -41,7 +40,6 @@ export function StackScreen({
   action,
   footer,
   wide,
-  scrollable = true,
   gap = spacing.xl,
   children,
 }: StackScreenProps): ReactElement {
@@ -50,7 +48,7 @@ export function StackScreen({
   const { sidePadding: paddingHorizontal, isShort } = useWindowLayout(wide);
   const { headerStyle, onScroll } = useScrollEdge();
   useBackButton(onBack);
-  const isFooterPinned = !!footer && !(isShort && scrollable);
+  const isFooterPinned = !!footer && !isShort;
   const paddingTop = Math.max(insets.top, spacing.sm) + spacing.xs;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
   const contentStyle = {
@@ -81,14 +79,10 @@ export function StackScreen({
         </View>
         <View style={styles.action}>{action}</View>
       </View>
-      {scrollable ? (
-        <FormScrollView onScroll={onScroll} contentContainerStyle={[styles.content, contentStyle]}>
-          {children}
-          {!isFooterPinned && footer && <View style={styles.footer}>{footer}</View>}
-        </FormScrollView>
-      ) : (
-        <View style={[styles.content, styles.fixedContent, contentStyle]}>{children}</View>
-      )}
+      <FormScrollView onScroll={onScroll} contentContainerStyle={[styles.content, contentStyle]}>
+        {children}
+        {!isFooterPinned && footer && <View style={styles.footer}>{footer}</View>}
+      </FormScrollView>
       {isFooterPinned && (
         <View style={[styles.footer, { paddingHorizontal, paddingBottom: bottomInset }]}>
           {footer}
@@ -109,6 +103,5 @@ const useStyles = createStyles(({ colors }) => ({
   title: { flex: 1 },
   action: { minWidth: layout.minTarget, alignItems: 'flex-end' },
   content: { flexGrow: 1, paddingTop: spacing.sm },
-  fixedContent: { flex: 1 },
   footer: { gap: spacing.sm, paddingTop: spacing.sm },
 }));

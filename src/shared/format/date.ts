@@ -16,7 +16,6 @@ const DATE_FORMATTERS = {
   full: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
   monthYear: createDateFormatter({ month: 'long', year: 'numeric' }),
   monthShort: createDateFormatter({ month: 'short' }),
-  monthNarrow: createDateFormatter({ month: 'narrow' }),
   year: createDateFormatter({ year: 'numeric' }),
 };
 

@@ -11,6 +11,6 @@ export function formatPercent(ratio: number): string {
 }
 
 /** "1 session", "1,200 sessions". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
