@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { isApiError } from '@/shared/api/apiError';
 import { Button } from '@/shared/components/Button';
+import { ButtonGroup } from '@/shared/components/ButtonGroup';
+import { FormColumn } from '@/shared/components/FormColumn';
+import { IconHeading } from '@/shared/components/IconHeading';
 import { Text } from '@/shared/components/Text';
 import { showToast } from '@/shared/components/toast';
 import { playHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services/services';
 import { layout, spacing } from '@/shared/theme';
 
-import { ButtonGroup } from './ButtonGroup';
 import { CodeInput } from './CodeInput';
 import { CodeStatus } from './CodeStatus';
-import { FormColumn } from './FormColumn';
-import { IconHeading } from './IconHeading';
 import { LockoutBanner } from './LockoutBanner';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { CODE_LENGTH, RESEND_DELAY_MS } from './signInRules';

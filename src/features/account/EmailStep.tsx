@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 
 import { isApiError } from '@/shared/api/apiError';
 import { Button } from '@/shared/components/Button';
+import { FormColumn } from '@/shared/components/FormColumn';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { IconHeading } from '@/shared/components/IconHeading';
 
-import { FormColumn } from './FormColumn';
-import { IconHeading } from './IconHeading';
 import { LockoutBanner } from './LockoutBanner';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { hasEmailFormat, normalizeEmail } from './signInRules';

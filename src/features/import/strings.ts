@@ -59,7 +59,6 @@ export const strings = {
     adjustments: 'Good to know',
     newTags: 'New tags',
     sample: 'A quick look',
-    untagged: 'Focus',
     freePlan:
       'On the free plan, History lists the last 30 days. Your totals and streaks count everything.',
     confirm: (count: number): string => `Import ${formatSessionCount(count)}`,

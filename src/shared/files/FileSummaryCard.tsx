@@ -6,7 +6,6 @@ import { IconTile } from '../components/IconTile';
 import { Text } from '../components/Text';
 import type { IconComponent } from '../components/types';
 import { useAnnouncement } from '../components/useAnnouncement';
-import { formatDate } from '../format/date';
 import { createStyles, spacing } from '../theme';
 
 interface Figure {
@@ -25,11 +24,6 @@ interface FileSummaryCardProps {
 }
 
 const MIN_FIGURE_WIDTH = 48;
-
-export function formatDateSpan(firstTime: number, lastTime: number): string {
-  const [first, last] = [formatDate(firstTime), formatDate(lastTime)];
-  return first === last ? first : `${first} – ${last}`;
-}
 
 /** What a picked file holds, above the button that stores it. */
 export function FileSummaryCard(props: FileSummaryCardProps): ReactElement {

@@ -34,6 +34,11 @@ export function formatDate(
   return DATE_FORMATTERS[style](timestamp);
 }
 
+export function formatDateSpan(firstTime: number, lastTime: number): string {
+  const [first, last] = [formatDate(firstTime), formatDate(lastTime)];
+  return first === last ? first : `${first} – ${last}`;
+}
+
 export function formatWeekday(timestamp: number, width: WeekdayWidth = 'long'): string {
   return WEEKDAY_FORMATTERS[width](timestamp);
 }

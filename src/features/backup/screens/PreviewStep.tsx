@@ -15,9 +15,9 @@ import { Section } from '@/shared/components/Section';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import type { IconComponent } from '@/shared/components/types';
 import { FileStepScreen } from '@/shared/files/FileStepScreen';
-import { FileSummaryCard, formatDateSpan } from '@/shared/files/FileSummaryCard';
+import { FileSummaryCard } from '@/shared/files/FileSummaryCard';
 import { strings as fileStrings } from '@/shared/files/strings';
-import { formatDate } from '@/shared/format/date';
+import { formatDate, formatDateSpan } from '@/shared/format/date';
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber } from '@/shared/format/number';
 

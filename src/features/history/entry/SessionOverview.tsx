@@ -11,7 +11,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { spacing } from '@/shared/theme';
 import { MINUTE_SEC, SECOND_MS } from '@/shared/time';
 
-import { formatDayTitle } from '../list/listItems';
+import { formatDayTitle } from '../formatDayTitle';
 import { strings } from '../strings';
 import { formatTimeSpan } from './formatTimeSpan';
 

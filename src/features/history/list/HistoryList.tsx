@@ -13,8 +13,9 @@ import { formatDuration } from '@/shared/format/duration';
 import { useToday } from '@/shared/hooks/useToday';
 import { createStyles, radius, spacing } from '@/shared/theme';
 
+import { formatDayTitle } from '../formatDayTitle';
 import { strings } from '../strings';
-import { formatDayTitle, type ListItem } from './listItems';
+import type { ListItem } from './listItems';
 import { UpgradeRow } from './UpgradeRow';
 import type { HistoryPages } from './useHistoryPages';
 

@@ -1,11 +1,6 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameYear } from 'date-fns/isSameYear';
-
 import type { SessionSummary } from '@/features/sessions/session';
-import { formatDate } from '@/shared/format/date';
 
 import type { HistoryDay } from '../historyDays';
-import { strings } from '../strings';
 
 export type ListItem =
   | { type: 'day'; key: string; day: HistoryDay }
@@ -22,11 +17,4 @@ export function buildListItems(days: HistoryDay[]): ListItem[] {
       isLast: index === day.sessions.length - 1,
     })),
   ]);
-}
-
-export function formatDayTitle(dayStart: number, today: number): string {
-  const ageInDays = differenceInCalendarDays(today, dayStart);
-  if (ageInDays === 0) return strings.today;
-  if (ageInDays === 1) return strings.yesterday;
-  return formatDate(dayStart, isSameYear(dayStart, today) ? 'weekdayDayMonth' : 'full');
 }

@@ -4,7 +4,7 @@ import { getColumnKey } from './columnKey';
 import type { DateSample } from './dateOrder';
 import { parseDateText } from './dateText';
 import { createLocalTimeResolver, type Instants } from './localTime';
-import { skipReasons, type ValueKind } from './messages';
+import { skipReasons, type ValueKind } from './strings';
 import { parseTimeText, splitDateTime } from './timeText';
 import type { CsvRow, DateOrder, SkipCause } from './types';
 

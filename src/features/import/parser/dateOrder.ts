@@ -2,7 +2,7 @@ import { RefusedFileError } from '@/shared/files/RefusedFileError';
 import { DAY_MS } from '@/shared/time';
 
 import type { DateReadings } from './dateText';
-import { refusals } from './messages';
+import { refusals } from './strings';
 import type { AmbiguousFile, DateOrder } from './types';
 
 /** A distinct date text, with the first row that holds it. */

@@ -2,8 +2,8 @@ import { RefusedFileError } from '@/shared/files/RefusedFileError';
 
 import { getColumnKey } from './columnKey';
 import { FORMATS, type ImportFormat } from './formats';
-import { refusals } from './messages';
 import { parseWindow, type CsvDialect } from './readCsvRows';
+import { refusals } from './strings';
 
 export interface Header {
   format: ImportFormat;

@@ -3,11 +3,11 @@ import { forEachChunk, scaleProgress, type ProgressListener } from '@/shared/chu
 import type { PickedFile } from '@/shared/services/files';
 
 import { decideDateOrder } from './dateOrder';
-import { skipReasons } from './messages';
 import { readSession } from './readSession';
 import { readTable } from './readTable';
 import { RowReader } from './RowReader';
 import { assignSessionIds } from './sessionIds';
+import { skipReasons } from './strings';
 import type {
   AmbiguousFile,
   CsvRow,

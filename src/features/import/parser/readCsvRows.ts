@@ -5,7 +5,7 @@ import { RefusedFileError } from '@/shared/files/RefusedFileError';
 import { yieldToUi } from '@/shared/yieldToUi';
 
 import { MAX_ROW_COUNT } from '../limits';
-import { refusals } from './messages';
+import { refusals } from './strings';
 import type { CsvRow } from './types';
 
 export interface CsvDialect {

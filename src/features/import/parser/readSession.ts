@@ -5,8 +5,8 @@ import { removeNulCharacters } from '@/shared/text';
 import { DAY_MS, MINUTE_SEC } from '@/shared/time';
 
 import type { Header } from './findHeader';
-import { skipReasons } from './messages';
 import { SkippedRowError, type RowReader } from './RowReader';
+import { skipReasons } from './strings';
 import type { ParsedSession, SkippedRow, Timing } from './types';
 
 const MAX_SPAN_MS = 365 * DAY_MS;

@@ -8,8 +8,8 @@ import { MAX_FILE_BYTES } from '../limits';
 import { alignRows } from './alignRows';
 import { getColumnKey } from './columnKey';
 import { findHeader, type Header } from './findHeader';
-import { refusals } from './messages';
 import { isBlank, readCsvRows } from './readCsvRows';
+import { refusals } from './strings';
 import type { CsvRow } from './types';
 
 interface Table {

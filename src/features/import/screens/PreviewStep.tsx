@@ -8,15 +8,16 @@ import type { ReactElement } from 'react';
 
 import { usePremium } from '@/features/billing/usePremium';
 import { getWholeMinutes } from '@/features/sessions/session';
+import { strings as sessionStrings } from '@/features/sessions/strings';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import type { IconComponent } from '@/shared/components/types';
 import { FileStepScreen } from '@/shared/files/FileStepScreen';
-import { FileSummaryCard, formatDateSpan } from '@/shared/files/FileSummaryCard';
+import { FileSummaryCard } from '@/shared/files/FileSummaryCard';
 import { strings as fileStrings } from '@/shared/files/strings';
-import { formatDate } from '@/shared/format/date';
+import { formatDate, formatDateSpan } from '@/shared/format/date';
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber } from '@/shared/format/number';
 import { formatTime } from '@/shared/format/time';
@@ -120,7 +121,7 @@ function SampleSessions({ plan }: Pick<Preview, 'plan'>): ReactElement {
       {plan.sessions.slice(0, SAMPLE_SESSION_COUNT).map(({ id, tagName, startedAt, actualSec }) => (
         <Row
           key={id}
-          title={plan.tags.storedNameByName.get(tagName) ?? strings.preview.untagged}
+          title={plan.tags.storedNameByName.get(tagName) ?? sessionStrings.untaggedTitle}
           subtitle={`${formatDate(startedAt)} · ${formatTime(startedAt)}`}
           value={formatDuration(getWholeMinutes(actualSec))}
         />

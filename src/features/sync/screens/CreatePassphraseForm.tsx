@@ -5,14 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { ButtonGroup } from '@/features/account/ButtonGroup';
-import { FormColumn } from '@/features/account/FormColumn';
-import { IconHeading } from '@/features/account/IconHeading';
 import { RequestErrorBanner } from '@/features/account/RequestErrorBanner';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
+import { ButtonGroup } from '@/shared/components/ButtonGroup';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
+import { FormColumn } from '@/shared/components/FormColumn';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { IconHeading } from '@/shared/components/IconHeading';
 import { showToast } from '@/shared/components/toast';
 
 import { isPassphraseLongEnough } from '../encryption/passphrase';

@@ -3,12 +3,12 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ButtonGroup } from '@/features/account/ButtonGroup';
-import { FormColumn } from '@/features/account/FormColumn';
-import { IconHeading } from '@/features/account/IconHeading';
 import { RequestErrorBanner } from '@/features/account/RequestErrorBanner';
 import { Button } from '@/shared/components/Button';
+import { ButtonGroup } from '@/shared/components/ButtonGroup';
+import { FormColumn } from '@/shared/components/FormColumn';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { IconHeading } from '@/shared/components/IconHeading';
 import { playHaptic } from '@/shared/haptics';
 
 import { strings } from '../strings';

@@ -11,11 +11,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ButtonGroup } from '@/features/account/ButtonGroup';
-import { FormColumn } from '@/features/account/FormColumn';
-import { IconHeading } from '@/features/account/IconHeading';
 import { Button } from '@/shared/components/Button';
+import { ButtonGroup } from '@/shared/components/ButtonGroup';
 import { Card } from '@/shared/components/Card';
+import { FormColumn } from '@/shared/components/FormColumn';
+import { IconHeading } from '@/shared/components/IconHeading';
 import type { IconComponent } from '@/shared/components/types';
 import { useAnnouncement } from '@/shared/components/useAnnouncement';
 import { spacing } from '@/shared/theme';

@@ -4,9 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
-import { FormColumn } from '@/features/account/FormColumn';
-import { IconHeading } from '@/features/account/IconHeading';
 import { Button } from '@/shared/components/Button';
+import { FormColumn } from '@/shared/components/FormColumn';
+import { IconHeading } from '@/shared/components/IconHeading';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconTile } from '@/shared/components/IconTile';
-import { Text } from '@/shared/components/Text';
-import type { IconComponent } from '@/shared/components/types';
 import { spacing, type Tone } from '@/shared/theme';
+
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { IconComponent } from './types';
 
 /** In a shorter window the artwork would push the main action off the screen. */
 const MIN_HEIGHT_FOR_ARTWORK = 700;
