@@ -1,10 +1,5 @@
-import { formatClock, formatSpokenDuration } from '@/shared/format/duration';
+import { formatClock, formatSpokenCountdown } from '@/shared/format/duration';
 import { formatNumber } from '@/shared/format/number';
-import { MINUTE_SEC } from '@/shared/time';
-
-function formatWait(waitSec: number): string {
-  return formatSpokenDuration(Math.ceil(waitSec / MINUTE_SEC));
-}
 
 export const strings = {
   errors: {
@@ -50,7 +45,8 @@ export const strings = {
   lockout: {
     wrongCodes: 'Too many wrong codes',
     requests: 'Too many codes requested',
-    message: (waitSec: number) => `You can ask for a new code in ${formatWait(waitSec)}.`,
+    message: (waitSec: number) =>
+      `You can ask for a new code in ${formatSpokenCountdown(waitSec)}.`,
   },
   account: {
     title: 'Account',

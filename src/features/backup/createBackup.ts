@@ -3,11 +3,10 @@ import { and, gt, not } from 'drizzle-orm';
 import { readSettings } from '@/features/preferences/settingsRepository';
 import type { Session } from '@/features/sessions/session';
 import { IS_ACTIVE } from '@/features/sessions/sessionConditions';
-import { CHUNK_ITEM_COUNT, type ProgressListener } from '@/shared/chunks';
+import { readChunksById, type ProgressListener } from '@/shared/chunks';
 import { sessions, tags } from '@/shared/database/schema';
 import type { Transaction } from '@/shared/database/transaction';
 import { BACKUP_FORMAT } from '@/shared/files/backupSignature';
-import { yieldToUi } from '@/shared/yieldToUi';
 
 import {
   BACKUP_VERSION,
@@ -30,22 +29,20 @@ export async function createBackup(
   const sessionCount = await tx.orm.$count(sessions);
   const liveLines: string[] = [];
   const deletedLines: string[] = [];
-  let lastId = '';
-  for (;;) {
-    const rows = await tx.orm
+  const chunks = readChunksById((afterId, limit) =>
+    tx.orm
       .select()
       .from(sessions)
-      .where(and(gt(sessions.id, lastId), not(IS_ACTIVE)))
+      .where(and(gt(sessions.id, afterId), not(IS_ACTIVE)))
       .orderBy(sessions.id)
-      .limit(CHUNK_ITEM_COUNT);
+      .limit(limit),
+  );
+  for await (const rows of chunks) {
     for (const row of rows) {
       if (row.deleted) deletedLines.push(serializeSession(row, DELETED_SESSION_KEYS));
       else liveLines.push(serializeSession(row, SESSION_KEYS));
-      lastId = row.id;
     }
-    if (rows.length < CHUNK_ITEM_COUNT) break;
     onProgress?.((liveLines.length + deletedLines.length) / sessionCount);
-    await yieldToUi();
   }
 
   const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...(await readHead(tx)) };

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { createSessionTombstone, type Session } from '@/features/sessions/session';
+import { createSessionTombstone, isFinished, type Session } from '@/features/sessions/session';
 import { createTagTombstone } from '@/features/tags/tag';
 import { forEachChunk, scaleProgress, type ProgressListener } from '@/shared/chunks';
 import { BACKUP_FORMAT, hasBackupSignature } from '@/shared/files/backupSignature';
@@ -48,8 +48,7 @@ export async function parseBackup(
     entries.forEach((entry, index) => {
       const path = ['sessions', startIndex + index];
       const session = validateValue(sessionEntrySchema, { ...SESSION_DEFAULTS, ...entry }, path);
-      const isFinished = session.status === 'completed' || session.status === 'abandoned';
-      if (isFinished) sessions.push({ ...session, deleted: false });
+      if (isFinished(session)) sessions.push({ ...session, deleted: false });
     });
   const addTombstones = (entries: object[], startIndex: number): void =>
     entries.forEach((entry, index) => {

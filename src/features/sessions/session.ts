@@ -67,6 +67,10 @@ export function createUnpausedSpan(
   };
 }
 
+export function isFinished({ status }: Pick<Session, 'status'>): boolean {
+  return status === 'completed' || status === 'abandoned';
+}
+
 export function isNoteWithinLimit(note: string): boolean {
   return countCodePoints(note) <= MAX_NOTE_LENGTH;
 }

@@ -1,10 +1,9 @@
 import { gt } from 'drizzle-orm';
 
-import { CHUNK_ITEM_COUNT } from '@/shared/chunks';
+import { readChunksById } from '@/shared/chunks';
 import { sessions } from '@/shared/database/schema';
 import type { Transaction } from '@/shared/database/transaction';
 import { MINUTE_MS, MINUTE_SEC } from '@/shared/time';
-import { yieldToUi } from '@/shared/yieldToUi';
 
 export interface IndexedSession {
   updatedAt: number;
@@ -22,21 +21,20 @@ export function getDuplicateKey(startedAt: number, actualSec: number): string {
 export async function readSessionIndex(tx: Transaction): Promise<Map<string, IndexedSession>> {
   const { id, updatedAt, deleted, phase, startedAt, actualSec } = sessions;
   const index = new Map<string, IndexedSession>();
-  let lastId = '';
-  for (;;) {
-    const rows = await tx.orm
+  const chunks = readChunksById((afterId, limit) =>
+    tx.orm
       .select({ id, updatedAt, deleted, phase, startedAt, actualSec })
       .from(sessions)
-      .where(gt(id, lastId))
+      .where(gt(id, afterId))
       .orderBy(id)
-      .limit(CHUNK_ITEM_COUNT);
+      .limit(limit),
+  );
+  for await (const rows of chunks) {
     for (const row of rows) {
       const isFocus = row.phase === 'focus' && !row.deleted;
       const duplicateKey = isFocus ? getDuplicateKey(row.startedAt, row.actualSec) : null;
       index.set(row.id, { updatedAt: row.updatedAt, deleted: row.deleted, duplicateKey });
-      lastId = row.id;
     }
-    if (rows.length < CHUNK_ITEM_COUNT) return index;
-    await yieldToUi();
   }
+  return index;
 }

@@ -9,10 +9,9 @@ import { resolveTag } from '@/features/tags/tagLookup';
 import { useTagLookup } from '@/features/tags/useTags';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { formatClock, formatSpokenDuration } from '@/shared/format/duration';
+import { formatClock, formatSpokenCountdown } from '@/shared/format/duration';
 import { applyOpacity, createStyles, radius, spacing, useTheme, type Theme } from '@/shared/theme';
 import { THEMES } from '@/shared/theme/themes';
-import { MINUTE_SEC } from '@/shared/time';
 
 import { getRingPath } from './dial/dialGeometry';
 import { getPlannedSec } from './machine/countdown';
@@ -45,7 +44,7 @@ export function MiniTimer(): ReactElement | null {
   ]
     .filter(Boolean)
     .join(' · ');
-  const spokenDuration = formatSpokenDuration(Math.ceil(remainingSec / MINUTE_SEC));
+  const spokenDuration = formatSpokenCountdown(remainingSec);
   const elapsedLength = RING_LENGTH * (1 - remainingSec / getPlannedSec(session));
   const center = RING_SIZE / 2;
 

@@ -1,3 +1,5 @@
+import { MINUTE_SEC } from '@/shared/time';
+
 import { formatCount, formatNumber } from './number';
 
 /** "50 min", "1h" or "2h 55m". `totalMinutes` is an integer. */
@@ -13,6 +15,11 @@ export function formatSpokenDuration(totalMinutes: number): string {
   if (totalMinutes < 60) return minutes;
   const hours = formatCount(Math.floor(totalMinutes / 60), 'hour');
   return totalMinutes % 60 === 0 ? hours : `${hours} ${minutes}`;
+}
+
+/** Rounds up to a whole minute, so a countdown never reads as zero before it ends. */
+export function formatSpokenCountdown(remainingSec: number): string {
+  return formatSpokenDuration(Math.ceil(remainingSec / MINUTE_SEC));
 }
 
 /** "05:00". `totalSeconds` is an integer. */

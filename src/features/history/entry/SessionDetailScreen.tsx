@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
-import type { Session } from '@/features/sessions/session';
+import { isFinished, type Session } from '@/features/sessions/session';
 import { findSession } from '@/features/sessions/sessionRepository';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
@@ -15,10 +15,6 @@ import { useDatabaseQuery } from '@/shared/database/useDatabase';
 import { strings } from '../strings';
 import { useHistoryStart } from '../useHistoryStart';
 import { SessionEditor } from './SessionEditor';
-
-function isFinishedFocus({ phase, status }: Session): boolean {
-  return phase === 'focus' && (status === 'completed' || status === 'abandoned');
-}
 
 export function SessionDetailScreen({ sessionId }: { sessionId: string }): ReactElement {
   const historyStart = useHistoryStart();
@@ -32,7 +28,7 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }): React
   const [session, setSession] = useState<Session | null>(null);
   if (query.data && query.data !== session && !query.isFetching) setSession(query.data);
 
-  const isListed = session !== null && isFinishedFocus(session);
+  const isListed = session !== null && session.phase === 'focus' && isFinished(session);
   if (isListed && session.startedAt >= historyStart) {
     return <SessionEditor session={session} isDeleted={query.data === null} />;
   }

@@ -17,7 +17,8 @@ import { showToast } from '@/shared/components/toast';
 
 import { isPassphraseLongEnough } from '../encryption/passphrase';
 import { strings } from '../strings';
-import { useSetSyncOn, useSyncController } from '../useSync';
+import { useSyncController } from '../useSync';
+import { TurnOffButton } from './TurnOffButton';
 import { usePassphraseInput } from './usePassphraseInput';
 
 export function CreatePassphraseForm({
@@ -27,7 +28,6 @@ export function CreatePassphraseForm({
 }): ReactElement {
   const text = strings.createPassphrase;
   const controller = useSyncController();
-  const setSyncOn = useSetSyncOn();
   const { inputProps, visibilityButton } = usePassphraseInput('new-password');
   const [isWarningVisible, setIsWarningVisible] = useState(false);
   const { control, handleSubmit, getValues, setFocus } = useForm({
@@ -84,12 +84,7 @@ export function CreatePassphraseForm({
       <Banner tone="focus" icon={TriangleAlert} {...text.firstWarning} />
       <ButtonGroup>
         <Button label={text.submit} onPress={showSecondWarning} />
-        <Button
-          variant="text"
-          size="small"
-          label={strings.actions.turnOff}
-          onPress={() => setSyncOn.mutateAsync(false)}
-        />
+        <TurnOffButton />
       </ButtonGroup>
       <ConfirmDialog
         {...text.secondWarning}

@@ -12,8 +12,9 @@ import { IconHeading } from '@/shared/components/IconHeading';
 import { playHaptic } from '@/shared/haptics';
 
 import { strings } from '../strings';
-import { useSetSyncOn, useSyncController } from '../useSync';
+import { useSyncController } from '../useSync';
 import { ResetDialog } from './ResetDialog';
+import { TurnOffButton } from './TurnOffButton';
 import { usePassphraseInput } from './usePassphraseInput';
 
 export function EnterPassphraseForm({
@@ -23,7 +24,6 @@ export function EnterPassphraseForm({
 }): ReactElement {
   const text = strings.enterPassphrase;
   const controller = useSyncController();
-  const setSyncOn = useSetSyncOn();
   const { inputProps, visibilityButton } = usePassphraseInput('current-password');
   const [isResetVisible, setIsResetVisible] = useState(false);
   const { control, handleSubmit, setError } = useForm({
@@ -74,12 +74,7 @@ export function EnterPassphraseForm({
           label={text.forgot}
           onPress={() => setIsResetVisible(true)}
         />
-        <Button
-          variant="text"
-          size="small"
-          label={strings.actions.turnOff}
-          onPress={() => setSyncOn.mutateAsync(false)}
-        />
+        <TurnOffButton />
       </ButtonGroup>
       <ResetDialog visible={isResetVisible} onClose={() => setIsResetVisible(false)} />
     </FormColumn>

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSettings } from '@/features/preferences/useSettings';
 import { useForegroundEffect } from '@/shared/hooks/useForegroundEffect';
 import { useServices } from '@/shared/services/services';
+import { createTaskQueue } from '@/shared/taskQueue';
 
 import { useTimerState } from '../useTimerState';
 import { getLockScreenContent } from './lockScreenContent';
@@ -12,13 +13,13 @@ export function useLockScreen(): void {
   const { clock, lockScreen } = useServices();
   const state = useTimerState();
   const settings = useSettings();
-  const lastUpdate = useRef(Promise.resolve());
-
   // One update at a time, or a slow one could overwrite its successor.
+  const [enqueueTask] = useState(createTaskQueue);
+
   function enqueueUpdate(): void {
-    lastUpdate.current = lastUpdate.current
-      .then(() => lockScreen.setContent(getLockScreenContent(state, settings, clock.now())))
-      .catch((error: unknown) => console.warn('The lock screen was not updated', error));
+    enqueueTask(() =>
+      lockScreen.setContent(getLockScreenContent(state, settings, clock.now())),
+    ).catch((error: unknown) => console.warn('The lock screen was not updated', error));
   }
 
   const handleChange = useEffectEvent(enqueueUpdate);

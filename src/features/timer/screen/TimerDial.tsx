@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useSettings } from '@/features/preferences/useSettings';
 import { Text } from '@/shared/components/Text';
-import { formatSpokenDuration } from '@/shared/format/duration';
+import { formatSpokenCountdown } from '@/shared/format/duration';
 import { formatTime } from '@/shared/format/time';
 import { MINUTE_SEC } from '@/shared/time';
 
@@ -41,7 +41,7 @@ export function TimerDial({ size, isClockHidden }: TimerDialProps): ReactElement
   const remainingSec = useRemainingSec(state) ?? readyMin * MINUTE_SEC;
   const elapsedRatio = session ? 1 - remainingSec / getPlannedSec(session) : 0;
   const caption = getCaption(state);
-  const spokenDuration = formatSpokenDuration(Math.ceil(remainingSec / MINUTE_SEC));
+  const spokenDuration = formatSpokenCountdown(remainingSec);
 
   const accessibilityProps: ViewProps = isAdjustable
     ? {
