@@ -30,7 +30,7 @@ export const strings = {
   stopDialog: {
     title: { focus: 'Stop this focus?', break: 'End this break?' },
     keptMessage: (minutes: number): string =>
-      `Your ${formatCount(minutes, 'minute')} will count toward your goal. The session is saved as abandoned.`,
+      `Your ${formatCount(minutes, 'minute')} will count towards your goal. The session is saved as abandoned.`,
     discardedMessage: 'It has run for less than a minute, so it won’t be saved.',
     breakMessage: 'The timer will be ready for your next focus.',
     confirm: { focus: 'Stop focus', break: 'End break' },
