@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from '@playwright/test';
 
 import { buildSession } from '@test/factories';
 
 import { openApp } from './support/app';
+import { receiveFile } from './support/files';
 
 const now = '2026-03-04T10:00Z';
 
@@ -27,10 +26,9 @@ test('acceptance 8: the CSV of a week with 3 sessions has their minutes', async 
   );
   await openApp(page, { path: '/export', now, premium: true, sessions });
   await page.getByRole('button', { name: 'This week' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export CSV' }).click();
+  const { content } = await receiveFile(page, 'Export CSV');
 
-  const lines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
+  const lines = content.trim().split('\r\n');
   expect(lines.map((line) => line.split(',')[5])).toEqual(['actual_min', '25', '12.5', '50']);
 });
 

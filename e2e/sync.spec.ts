@@ -7,6 +7,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildSession, buildTag } from '@test/factories';
 
 import { openApp, type OpenAppOptions } from './support/app';
+import { PYTHON_PATH, SERVER_DIRECTORY } from './support/serverPython';
 import {
   createPassphrase,
   EMAIL,
@@ -23,7 +24,6 @@ import { test as baseTest } from './support/syncServer';
 
 /** The limit in acceptance check 10. */
 const PROPAGATION_TIMEOUT_MS = 10_000;
-const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 
 // The server inherits this connection label, by which `dumpServerDatabase` finds its database.
 const APPLICATION_NAME = (process.env.PGAPPNAME = randomUUID());
@@ -70,7 +70,7 @@ async function readRemainingSec(page: Page): Promise<number> {
 
 function dumpServerDatabase(): Buffer {
   return execFileSync(
-    path.join(SERVER_DIRECTORY, '.venv/bin/python'),
+    PYTHON_PATH,
     [path.join(__dirname, 'support/dump_sync_database.py'), APPLICATION_NAME],
     { env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY } },
   );

@@ -8,10 +8,9 @@ import { nodeRandom } from '@test/database';
 
 import { createFakeAdapter, FAKE_SERVER_URL } from '../dev/fakeServer/fakeAdapter';
 import { createFakeServer } from '../dev/fakeServer/fakeServer';
-import type { CodeSource } from './support/syncFlows';
+import { EMAIL, type CodeSource } from './support/syncFlows';
 import { test as baseTest } from './support/syncServer';
 
-const EMAIL = 'ada@example.com';
 const TIME = '2026-03-04T10:00:00.000Z';
 const LATER_TIME = '2026-03-04T10:00:00.001Z';
 

@@ -23,6 +23,8 @@ test('acceptance 1: a default focus completes into History and a 5:00 break star
   const clock = page.getByTestId('timer-clock');
   await expect(clock).toHaveText('25:00');
 
+  // The launch can take more than a minute, which would move the end of the break.
+  await page.clock.setSystemTime(now);
   await page.getByRole('button', { name: 'Start focus' }).click();
   await expect(clock).toHaveText(/^24:/);
   await page.clock.fastForward('25:00');

@@ -6,6 +6,7 @@ import type { SqlConnection } from '@/shared/services/sqlConnection';
 import type { Clock, RandomSource } from '@/shared/services/system';
 
 import { createSqlJsConnection } from './sqlJsConnection';
+import { DEFAULT_START_TIME } from './testDate';
 
 export const nodeRandom: RandomSource = {
   createBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
@@ -18,7 +19,7 @@ export interface ManualClock extends Clock {
 }
 
 /** A string without an offset is a local time. */
-export function createManualClock(startTime: number | string = '2026-03-04T10:00'): ManualClock {
+export function createManualClock(startTime: number | string = DEFAULT_START_TIME): ManualClock {
   let currentTime = new Date(startTime).getTime();
   return {
     now: () => currentTime,

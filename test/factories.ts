@@ -25,6 +25,18 @@ export function buildSession(
   };
 }
 
+/** `sessionCount` sessions that differ only in their ids. */
+export function buildSessions(sessionCount: number, overrides: Partial<Session> = {}): Session[] {
+  return Array.from({ length: sessionCount }, () =>
+    buildSession('2026-03-01T08:00', 25, overrides),
+  );
+}
+
+/** One session a day from 1 January 2026. */
+export function buildDailySessions(dayCount: number): Session[] {
+  return Array.from({ length: dayCount }, (_, index) => buildSession(Date.UTC(2026, 0, index + 1)));
+}
+
 export function buildTag(name: string, overrides: Partial<Tag> = {}): Tag {
   return {
     id: randomUUID(),

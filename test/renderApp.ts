@@ -7,11 +7,15 @@ import * as openDatabaseModule from '@/shared/database/openDatabase';
 
 import { applyLaunchSetup, type LaunchSetup } from '../dev/launchSetup';
 import { createTestServices, type TestServices } from './services';
+import { DEFAULT_START_TIME } from './testDate';
 import { settle } from './time';
 
 interface RenderAppOptions extends LaunchSetup {
   initialUrl?: string;
-  /** Sets Jest's clock. A string without an offset is a local time. */
+  /**
+   * Sets Jest's clock. A string without an offset is a local time. The default is
+   * `DEFAULT_START_TIME`, or the current fake time for a restart on the same `services`.
+   */
   now?: number | string;
   services?: TestServices;
   /** Runs before the app starts. */
@@ -24,10 +28,14 @@ type RenderedApp = ReturnType<typeof renderRouter> & {
   database: Database;
 };
 
+const launchedServices = new WeakSet<TestServices>();
+
 /** Renders the real routes under fake timers, and resolves once the app has started. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
   const { initialUrl, now, services = createTestServices(), seed, ...launchSetup } = options;
-  jest.useFakeTimers({ now: new Date(now ?? Date.now()) });
+  const defaultTime = launchedServices.has(services) ? Date.now() : DEFAULT_START_TIME;
+  launchedServices.add(services);
+  jest.useFakeTimers({ now: new Date(now ?? defaultTime) });
   AppState.currentState = 'active';
 
   const seedDatabase = await applyLaunchSetup(

@@ -16,6 +16,16 @@ export async function pressButtons(...names: (string | RegExp)[]): Promise<void>
   for (const name of names) await pressButton(name);
 }
 
+/** Like `pressControl`, for a control that appears only after timers have run. */
+export async function findAndPressControl(role: string, name: string | RegExp): Promise<void> {
+  await screen.findByRole(role, { name });
+  await pressControl(role, name);
+}
+
+export function findAndPressButton(name: string | RegExp): Promise<void> {
+  return findAndPressControl('button', name);
+}
+
 export function selectOption(name: string): Promise<void> {
   return pressControl('radio', name);
 }

@@ -13,10 +13,10 @@ import type { FakeRequest, FakeResponse } from '../dev/fakeServer/http';
 import { createTestDatabase, nodeRandom } from './database';
 import { createMemoryStore } from './services';
 import { createSqlJsConnection } from './sqlJsConnection';
+import { EMAIL } from './syncServer';
 import { fastKeyDerivation } from './syncServices';
 
 export const PASSPHRASE = 'correct horse battery';
-const EMAIL = 'ada@example.com';
 
 /** Finishes the runs in progress, whose chunks are separated by timers, but starts no poll. */
 export function settleSync(): Promise<void> {

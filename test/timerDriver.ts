@@ -6,6 +6,7 @@ import { getRemainingSec } from '@/features/timer/machine/countdown';
 import { buildSchedule } from '@/features/timer/notifications/notificationSchedule';
 import { advanceTimer, readTimerState, runTimerCommand } from '@/features/timer/timerRepository';
 import { sessions } from '@/shared/database/schema';
+import { MINUTE_MS } from '@/shared/time';
 
 import { createManualClock, createTestDatabase } from './database';
 import { createSqlJsConnection } from './sqlJsConnection';
@@ -14,7 +15,7 @@ export type TimerControl = 'start' | 'pause' | 'resume' | 'skip' | 'stop' | 'ext
 
 /** Drives the real timer repository as the Timer screen does, starting at 10:00 local time. */
 export async function createTimerDriver(settings: SettingsChanges = {}) {
-  const clock = createManualClock('2026-03-04T10:00');
+  const clock = createManualClock();
   const connection = await createSqlJsConnection();
   let database = await createTestDatabase({ clock, connection });
 
@@ -38,8 +39,8 @@ export async function createTimerDriver(settings: SettingsChanges = {}) {
     async press(control: TimerControl) {
       return driver.runCommand(await driver.buildCommand(control));
     },
-    async passMinutes(minutes: number) {
-      clock.advance(minutes * 60_000);
+    async advanceMinutes(minutes: number) {
+      clock.advance(minutes * MINUTE_MS);
       await driver.advance();
     },
     async restart() {

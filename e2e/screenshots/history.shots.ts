@@ -22,7 +22,7 @@ const pausedSession = buildSession('2026-03-25T09:00Z', 25, {
 const oldSession = buildSession('2026-01-10T09:00Z');
 const records = { now, tags: [thesis], sessions: [pausedSession, oldSession] };
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
+function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -37,17 +37,17 @@ test('history', async ({ page }) => {
   await openApp(page, { path: '/history', now, premium: true, history: 600 });
   await page.getByText('Yesterday').waitFor();
   await captureSizes(page, 'history');
-  await pressButton(page, 'Filter by tag');
+  await pressFirstButton(page, 'Filter by tag');
   await captureScreen(page, 'history-tag-filter');
   await page.getByRole('radio', { name: 'Thesis' }).click();
-  await pressButton(page, 'Jump to date');
-  await pressButton(page, 'Previous month');
+  await pressFirstButton(page, 'Jump to date');
+  await pressFirstButton(page, 'Previous month');
   await captureScreen(page, 'history-jump-to-date');
-  await pressButton(page, /February 12/);
+  await pressFirstButton(page, /February 12/);
   await captureSizes(page, 'history-filtered');
-  await pressButton(page, 'Feb 12, 2026');
-  await pressButton(page, 'Previous year');
-  await pressButton(page, /February 12/);
+  await pressFirstButton(page, 'Feb 12, 2026');
+  await pressFirstButton(page, 'Previous year');
+  await pressFirstButton(page, /February 12/);
   await captureScreen(page, 'history-no-matches');
   await captureThemes(page, 'history');
 });
@@ -93,12 +93,12 @@ test('session detail', async ({ page }) => {
   await captureSizes(page, 'session');
   await page.getByLabel('Note').fill('A long note. '.repeat(16));
   await captureScreen(page, 'session-note-limit');
-  await pressButton(page, 'Back');
+  await pressFirstButton(page, 'Back');
   await captureScreen(page, 'session-unsaved-changes');
-  await pressButton(page, 'Keep editing');
+  await pressFirstButton(page, 'Keep editing');
   await page.getByLabel('Note').fill(pausedSession.note);
   await captureThemes(page, 'session');
-  await pressButton(page, 'Delete session');
+  await pressFirstButton(page, 'Delete session');
   await captureScreen(page, 'session-deleted-undo');
   await page.goto(`/session/${pausedSession.id}`);
   await page.getByRole('button', { name: 'Go to History' }).waitFor();
@@ -128,7 +128,7 @@ test('session detail after a deletion on another device', async ({ page, browser
   await page.goto(`/session/${pausedSession.id}`);
   await page.getByLabel('Note').fill('Chapter 3, second pass');
   await otherPage.goto(`/session/${pausedSession.id}`);
-  await pressButton(otherPage, 'Delete session');
+  await pressFirstButton(otherPage, 'Delete session');
   await page.getByText('Deleted on another device').waitFor();
   await captureScreen(page, 'session-deleted-elsewhere');
   await otherPage.close();
@@ -140,12 +140,12 @@ test('add entry', async ({ page }) => {
   await page.getByLabel('Minutes', { exact: true }).fill('900');
   await captureScreen(page, 'add-entry-invalid');
   await page.getByLabel('Start time').fill('11:40');
-  await pressButton(page, '45 minutes');
+  await pressFirstButton(page, '45 minutes');
   await captureScreen(page, 'add-entry-future');
   await page.getByLabel('Start time').fill('08:45');
   await captureScreen(page, 'add-entry-overlap');
   await setDevSettings(page, { failWrites: true });
-  await pressButton(page, 'Save');
+  await pressFirstButton(page, 'Save');
   await emulateDevice(page, 'smallPhone');
   await captureScreen(page, 'add-entry-write-failed');
   await emulateDevice(page, 'phone');

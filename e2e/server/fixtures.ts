@@ -1,14 +1,13 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { test as baseTest, expect } from '@playwright/test';
 
+import { PYTHON_PATH, SERVER_DIRECTORY } from '../support/serverPython';
 import { startSmtpInbox, type SmtpInbox, type SmtpSecurity } from './smtpInbox';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const FIRST_API_PORT = 8120;
 const FIRST_SMTP_PORT = 8160;
 
@@ -32,14 +31,10 @@ interface Fixtures {
 }
 
 function spawnModule(command: string, environment: Environment = {}): PythonProcess {
-  const child = spawn(
-    path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-    ['-m', ...command.split(' ')],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, ...environment },
-    },
-  );
+  const child = spawn(PYTHON_PATH, ['-m', ...command.split(' ')], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, ...environment },
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => (output += data));
   return { child, exitCode: once(child, 'close').then(([code]) => code), getOutput: () => output };

@@ -3,10 +3,9 @@ import { request as createHttpRequest } from 'node:http';
 
 import { expect, type APIRequestContext } from '@playwright/test';
 
+import { EMAIL } from '../support/syncFlows';
 import { test } from './fixtures';
 import type { SmtpInbox } from './smtpInbox';
-
-const EMAIL = 'ada@example.com';
 
 async function signIn(request: APIRequestContext, url: string, inbox: SmtpInbox) {
   await expect(await request.post(`${url}/auth/code`, { data: { email: EMAIL } })).toBeOK();

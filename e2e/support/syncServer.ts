@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 import { test as baseTest } from '@playwright/test';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+import { PYTHON_PATH, SERVER_DIRECTORY } from './serverPython';
 
 interface SyncServer {
   url: string;
@@ -16,14 +16,10 @@ interface SyncServer {
 /** Playwright's `test`, with the real development server on an empty database for each test. */
 export const test = baseTest.extend<{ syncServer: SyncServer }>({
   async syncServer({}, provide) {
-    const server = spawn(
-      path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-      [path.join(__dirname, 'run_sync_server.py')],
-      {
-        env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY },
-        stdio: ['ignore', 'pipe', 'inherit'],
-      },
-    );
+    const server = spawn(PYTHON_PATH, [path.join(__dirname, 'run_sync_server.py')], {
+      env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
     const exited = once(server, 'exit');
     const lines = createInterface({ input: server.stdout })[Symbol.asyncIterator]();
 

@@ -6,7 +6,7 @@ import { createLockScreen } from './lockScreen';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 
-async function display(content) {
+async function displayContent(content) {
   await createLockScreen().setContent(content);
   return notifyKit.displayNotification.mock.lastCall[0];
 }
@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 test('a running phase is an ongoing chronometer that counts down to its end', async () => {
-  expect(await display(RUNNING_CONTENT)).toMatchObject({
+  expect(await displayContent(RUNNING_CONTENT)).toMatchObject({
     title: 'Focus',
     body: 'Break starts at 10:25',
     android: {
@@ -30,25 +30,25 @@ test('a running phase is an ongoing chronometer that counts down to its end', as
 });
 
 test('the system removes the countdown when the phase ends', async () => {
-  expect((await display(RUNNING_CONTENT)).android.timeoutAfter).toBe(600_000);
+  expect((await displayContent(RUNNING_CONTENT)).android.timeoutAfter).toBe(600_000);
 });
 
 test('a phase that ends during the update still gets a timeout', async () => {
   jest.setSystemTime(RUNNING_CONTENT.endsAt + 5);
 
-  expect((await display(RUNNING_CONTENT)).android.timeoutAfter).toBe(1);
+  expect((await displayContent(RUNNING_CONTENT)).android.timeoutAfter).toBe(1);
 });
 
 test('pausing replaces the chronometer with the remaining time', async () => {
-  const running = await display(RUNNING_CONTENT);
-  const paused = await display(PAUSED_CONTENT);
+  const running = await displayContent(RUNNING_CONTENT);
+  const paused = await displayContent(PAUSED_CONTENT);
 
   expect(paused).toMatchObject({ id: running.id, body: '10:00 left' });
   expect(paused.android.showChronometer).toBeUndefined();
 });
 
 test('no content removes the notification', async () => {
-  const { id } = await display(RUNNING_CONTENT);
+  const { id } = await displayContent(RUNNING_CONTENT);
 
   await createLockScreen().setContent(null);
 
@@ -56,7 +56,7 @@ test('no content removes the notification', async () => {
 });
 
 test('the countdown makes no sound', async () => {
-  const { android } = await display(RUNNING_CONTENT);
+  const { android } = await displayContent(RUNNING_CONTENT);
 
   expect(notifyKit.createChannel).toHaveBeenCalledWith(
     expect.objectContaining({ id: android.channelId, importance: AndroidImportance.LOW }),
@@ -65,7 +65,7 @@ test('the countdown makes no sound', async () => {
 
 test('a press opens the Timer', async () => {
   const openURL = jest.spyOn(require('expo-linking'), 'openURL').mockResolvedValue(true);
-  const notification = await display(RUNNING_CONTENT);
+  const notification = await displayContent(RUNNING_CONTENT);
   const [emitEvent] = notifyKit.onBackgroundEvent.mock.lastCall;
 
   await emitEvent({ type: EventType.PRESS, detail: { notification } });

@@ -28,7 +28,7 @@ const COMPLETION = {
   subject,
 };
 
-async function schedule(overrides = {}) {
+async function scheduleNotification(overrides = {}) {
   await createNotifier().schedule({ ...COMPLETION, ...overrides });
   return Notifications.scheduleNotificationAsync.mock.lastCall[0];
 }
@@ -38,33 +38,33 @@ function findChannel(channelId) {
 }
 
 async function buildResponse(actionIdentifier) {
-  return { actionIdentifier, notification: { request: await schedule() } };
+  return { actionIdentifier, notification: { request: await scheduleNotification() } };
 }
 
 beforeEach(() => jest.clearAllMocks());
 
 test('a notification is time-sensitive, so that Focus modes let it through', async () => {
-  expect((await schedule()).content.interruptionLevel).toBe('timeSensitive');
+  expect((await scheduleNotification()).content.interruptionLevel).toBe('timeSensitive');
 });
 
 test('a notification never fires before its time, although iOS drops milliseconds', async () => {
-  expect((await schedule({ fireAt: 1_500_001 })).trigger.date).toBe(1_501_000);
+  expect((await scheduleNotification({ fireAt: 1_500_001 })).trigger.date).toBe(1_501_000);
 });
 
 test('with sound on, the notification and its channel play the chime', async () => {
-  const { content, trigger } = await schedule({ soundOn: true });
+  const { content, trigger } = await scheduleNotification({ soundOn: true });
 
   expect([content.sound, findChannel(trigger.channelId).sound]).toEqual(['chime.wav', 'chime.wav']);
 });
 
 test('with sound off, the notification and its channel are silent', async () => {
-  const { content, trigger } = await schedule({ soundOn: false });
+  const { content, trigger } = await scheduleNotification({ soundOn: false });
 
   expect([content.sound, findChannel(trigger.channelId).sound]).toEqual([false, null]);
 });
 
 test('with sound off, the notification still vibrates', async () => {
-  const { content, trigger } = await schedule({ soundOn: false });
+  const { content, trigger } = await scheduleNotification({ soundOn: false });
 
   expect(content.vibrate.length).toBeGreaterThan(0);
   expect(findChannel(trigger.channelId).enableVibrate).toBe(true);
@@ -75,7 +75,7 @@ test.each([
   ['startFocus', 'Start focus'],
   ['extend', '+5 min'],
 ])('the action %s is a button that opens the app', async (action, buttonTitle) => {
-  const { content } = await schedule({ action });
+  const { content } = await scheduleNotification({ action });
 
   expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith(
     content.categoryIdentifier,
@@ -87,7 +87,7 @@ test.each([
   ['completion', false],
   ['warning', true],
 ])('in the foreground a %s shows, with sound: %s', async (kind, shouldPlaySound) => {
-  const request = await schedule({ kind });
+  const request = await scheduleNotification({ kind });
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;
 
   expect(await handler.handleNotification({ request })).toMatchObject({

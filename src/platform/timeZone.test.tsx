@@ -7,7 +7,7 @@ import { reloadOnTimeZoneChange } from './timeZone';
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
-function launchAndReturn(launchTimeZone, laterTimeZone) {
+function resumeInTimeZone(launchTimeZone, laterTimeZone) {
   jest.clearAllMocks();
   getCalendars.mockReturnValue([{ timeZone: launchTimeZone }]);
   reloadOnTimeZoneChange();
@@ -16,13 +16,13 @@ function launchAndReturn(launchTimeZone, laterTimeZone) {
 }
 
 test('returning to the app in another time zone reloads it', () => {
-  launchAndReturn('Europe/Berlin', 'Asia/Tokyo');
+  resumeInTimeZone('Europe/Berlin', 'Asia/Tokyo');
 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 test('returning to the app in the same time zone does not reload it', () => {
-  launchAndReturn('Europe/Berlin', 'Europe/Berlin');
+  resumeInTimeZone('Europe/Berlin', 'Europe/Berlin');
 
   expect(reloadAppAsync).not.toHaveBeenCalled();
 });

@@ -9,8 +9,6 @@ import { buildMonthGrid } from './calendar/monthGrid';
 import { getHistoryStart } from './historyLimit';
 import { MIN_PAGE_SIZE, readHistoryPage } from './historyRepository';
 
-const parseTime = (text) => new Date(text).getTime();
-
 async function readAllPages(sessions, start = Number.MIN_SAFE_INTEGER) {
   const database = await createTestDatabase();
   await insertSessions(database, sessions);
@@ -25,7 +23,7 @@ describe.each(['America/Santiago', 'Asia/Kathmandu'])('paging in %s', (timeZone)
   let sessions, pages;
   beforeEach(async () => {
     setTimeZone(timeZone);
-    const now = parseTime('2026-09-20T20:00');
+    const now = Date.parse('2026-09-20T20:00');
     sessions = generateSampleHistory({ sessionCount: 400, seed: 7 }, now).sessions;
     pages = await readAllPages(sessions);
   });
@@ -52,7 +50,7 @@ describe.each(['America/Santiago', 'Asia/Kathmandu'])('paging in %s', (timeZone)
 
 test('a day with more sessions than a page is not split', async () => {
   const sessions = Array.from({ length: MIN_PAGE_SIZE + 10 }, (_, index) =>
-    buildSession(parseTime('2026-03-03T08:00') + index * MINUTE_MS, 1),
+    buildSession(Date.parse('2026-03-03T08:00') + index * MINUTE_MS, 1),
   );
   const [firstPage] = await readAllPages(sessions);
   expect(firstPage.days).toMatchObject([{ focusSec: sessions.length * 60 }]);
@@ -61,13 +59,13 @@ test('a day with more sessions than a page is not split', async () => {
 test('a session that crosses midnight is listed on its start day', async () => {
   setTimeZone('America/Los_Angeles');
   const [{ days }] = await readAllPages([buildSession('2026-03-03T23:50')]);
-  expect(days).toMatchObject([{ dayStart: parseTime('2026-03-03T00:00'), focusSec: 1500 }]);
+  expect(days).toMatchObject([{ dayStart: Date.parse('2026-03-03T00:00'), focusSec: 1500 }]);
 });
 
 test('the free plan lists today and the 29 calendar days before, across a DST change', async () => {
   setTimeZone('Europe/Berlin');
   const visible = buildSession('2026-03-12T00:00');
-  const start = getHistoryStart(false, parseTime('2026-04-10T00:00'));
+  const start = getHistoryStart(false, Date.parse('2026-04-10T00:00'));
   const [{ days }] = await readAllPages([visible, buildSession('2026-03-11T23:59')], start);
   expect(days).toMatchObject([{ sessions: [{ id: visible.id }] }]);
 });
@@ -76,7 +74,7 @@ test.each([
   [0, 0],
   [1, 6],
 ])('with weeks from day %i, March 2026 starts in column %i', (weekStartsOn, expectedColumn) => {
-  const cells = buildMonthGrid(parseTime('2026-03-01T00:00'), weekStartsOn).flat();
-  expect(cells.indexOf(parseTime('2026-03-01T00:00'))).toBe(expectedColumn);
+  const cells = buildMonthGrid(Date.parse('2026-03-01T00:00'), weekStartsOn).flat();
+  expect(cells.indexOf(Date.parse('2026-03-01T00:00'))).toBe(expectedColumn);
   expect(cells.filter((cell) => cell !== null)).toHaveLength(31);
 });

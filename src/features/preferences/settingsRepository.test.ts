@@ -8,13 +8,14 @@ import { readSettings, updateSettings } from './settingsRepository';
 async function createStore() {
   const clock = createManualClock('2026-03-04T18:00');
   const database = await createTestDatabase({ clock });
-  const read = () => database.read(readSettings);
+  const readValues = () => database.read(readSettings);
   return {
     clock,
     database,
-    read,
-    update: (changes) => database.write((tx) => updateSettings(tx, changes)),
-    readRequiredGoal: async (day) => getRequiredGoalMin(await read(), Date.parse(`${day}T00:00`)),
+    readValues,
+    updateValues: (changes) => database.write((tx) => updateSettings(tx, changes)),
+    readRequiredGoal: async (day) =>
+      getRequiredGoalMin(await readValues(), Date.parse(`${day}T00:00`)),
   };
 }
 
@@ -26,14 +27,14 @@ test.each([
   ['longBreakInterval', 1, 2],
 ])('%s of %d is stored as %d', async (key, input, expected) => {
   const store = await createStore();
-  await store.update({ [key]: input });
+  await store.updateValues({ [key]: input });
 
-  expect((await store.read())[key]).toBe(expected);
+  expect((await store.readValues())[key]).toBe(expected);
 });
 
 test('a device setting writes no synced record', async () => {
   const store = await createStore();
-  await store.update({ theme: 'dark' });
+  await store.updateValues({ theme: 'dark' });
 
   expect(await store.database.read((tx) => tx.orm.$count(settings))).toBe(0);
 });
@@ -41,21 +42,21 @@ test('a device setting writes no synced record', async () => {
 describe('goal history', () => {
   test('a past day keeps the goal that was in force', async () => {
     const store = await createStore();
-    await store.update({ dailyGoalMin: 300 });
+    await store.updateValues({ dailyGoalMin: 300 });
 
     expect(await store.readRequiredGoal('2026-03-03')).toBe(120);
   });
 
   test('a lower goal also applies to past days', async () => {
     const store = await createStore();
-    await store.update({ dailyGoalMin: 60 });
+    await store.updateValues({ dailyGoalMin: 60 });
 
     expect(await store.readRequiredGoal('2026-03-03')).toBe(60);
   });
 
   test('today takes a raised goal when it had not met the old one', async () => {
     const store = await createStore();
-    await store.update({ dailyGoalMin: 300 });
+    await store.updateValues({ dailyGoalMin: 300 });
 
     expect(await store.readRequiredGoal('2026-03-04')).toBe(300);
   });
@@ -63,7 +64,7 @@ describe('goal history', () => {
   test('today stays met when the goal is raised afterwards', async () => {
     const store = await createStore();
     await insertSessions(store.database, [buildSession('2026-03-04T09:00', 120)]);
-    await store.update({ dailyGoalMin: 300 });
+    await store.updateValues({ dailyGoalMin: 300 });
 
     expect(await store.readRequiredGoal('2026-03-04')).toBe(120);
   });
@@ -79,15 +80,15 @@ describe('goal history', () => {
       buildSession('2026-03-04T09:00', 100),
       buildSession(`2026-03-04T${time}`, 25, running),
     ]);
-    await store.update({ dailyGoalMin: 300 });
+    await store.updateValues({ dailyGoalMin: 300 });
 
     expect(await store.readRequiredGoal('2026-03-04')).toBe(expected);
   });
 
   test('a goal held for a moment does not apply to past days', async () => {
     const store = await createStore();
-    await store.update({ dailyGoalMin: 5 });
-    await store.update({ dailyGoalMin: 300 });
+    await store.updateValues({ dailyGoalMin: 5 });
+    await store.updateValues({ dailyGoalMin: 300 });
 
     expect(await store.readRequiredGoal('2026-03-03')).toBe(120);
   });
@@ -95,10 +96,10 @@ describe('goal history', () => {
   test('holds at most 200 goals', async () => {
     const store = await createStore();
     for (let dayIndex = 0; dayIndex < 210; dayIndex++) {
-      await store.update({ dailyGoalMin: 121 + dayIndex });
+      await store.updateValues({ dailyGoalMin: 121 + dayIndex });
       store.clock.advance(86_400_000);
     }
 
-    expect((await store.read()).pastGoals).toHaveLength(200);
+    expect((await store.readValues()).pastGoals).toHaveLength(200);
   });
 });

@@ -7,7 +7,7 @@ import * as textModule from '@/shared/components/Text';
 import * as schema from '@/shared/database/schema';
 import { SECURE_KEYS } from '@/shared/services/storageKeys';
 import { MINUTE_MS } from '@/shared/time';
-import { buildSession } from '@test/factories';
+import { buildDailySessions, buildSession } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/screenActions';
 import {
@@ -128,7 +128,7 @@ test('the timer shows another device’s session before a download has ended', a
     runningIntervals: [],
     phaseEndsAt: Date.now() + 25 * MINUTE_MS,
   });
-  const history = [1, 2, 3, 4, 5, 6].map((day) => buildSession(Date.UTC(2026, 0, day)));
+  const history = buildDailySessions(6);
   await resetFromOtherDevice(server, PASSPHRASE, [running, ...history]);
   await pressButton('Turn on sync');
   server.faults.delayMs = 1000;
@@ -163,7 +163,7 @@ test('a 403 locks the other premium features too', async () => {
 
 test('deleting all data during a download leaves nothing and pulls nothing back', async () => {
   const { services, database } = await renderSignedIn(server);
-  const cloudSessions = [1, 2, 3, 4, 5, 6].map((day) => buildSession(Date.UTC(2026, 0, day)));
+  const cloudSessions = buildDailySessions(6);
   await resetFromOtherDevice(server, PASSPHRASE, cloudSessions);
   await pressButton('Turn on sync');
   server.faults.delayMs = 1000;

@@ -13,19 +13,19 @@ import { readTimerState } from './timerRepository';
 const START_TIME = Date.parse('2026-03-04T10:00Z');
 const SETTINGS = { ...DEFAULT_SYNCED_SETTINGS, autoStartFocus: true };
 
-function startFocus(id, startMin = 0) {
+function buildRunningSession(id, startMin = 0) {
   const startedAt = START_TIME + startMin * MINUTE_MS;
   const position = { phase: 'focus', cycleIndex: 0, cycleCompleted: false };
   const origin = { id, startedAt, updatedAt: startedAt, clockOffsetMs: 0, deviceId: id };
   return createPhase(position, SETTINGS, { ...origin, tagId: null, afterSessionId: null });
 }
 
-function pauseAfter(session, minutes) {
+function buildPausedVersion(session, minutes) {
   const now = session.startedAt + minutes * MINUTE_MS;
   return { ...pauseSession(session, { now, clockOffsetMs: 0 }), updatedAt: now };
 }
 
-async function reconcile(records, nowMin = 120) {
+async function reconcileRecords(records, nowMin = 120) {
   const clock = createManualClock(START_TIME + nowMin * MINUTE_MS);
   const database = await createTestDatabase({ clock });
   await insertSessions(database, records);
@@ -35,34 +35,40 @@ async function reconcile(records, nowMin = 120) {
 }
 
 test('the latest active session is the timer, and the other is abandoned at its stamp', async () => {
-  const { rows, timer } = await reconcile([startFocus('a'), startFocus('b', 10)]);
+  const { rows, timer } = await reconcileRecords([
+    buildRunningSession('a'),
+    buildRunningSession('b', 10),
+  ]);
 
   expect(rows).toMatchObject([{ status: 'abandoned', actualSec: 600 }, { status: 'running' }]);
   expect(timer.record.sessionId).toBe('b');
 });
 
 test('the larger id wins equal stamps, and a loser under a minute is discarded', async () => {
-  const { rows } = await reconcile([startFocus('b'), startFocus('a')]);
+  const { rows } = await reconcileRecords([buildRunningSession('b'), buildRunningSession('a')]);
 
   expect(rows).toMatchObject([{ status: 'running' }, { deleted: true }]);
 });
 
 test('a loser whose time had run out is completed', async () => {
-  const { rows } = await reconcile([startFocus('a'), startFocus('b', 30)]);
+  const { rows } = await reconcileRecords([buildRunningSession('a'), buildRunningSession('b', 30)]);
 
   expect(rows[0]).toMatchObject({ status: 'completed', endedAt: START_TIME + 25 * MINUTE_MS });
 });
 
 test("a winner's stamp in the future credits no time that has not passed", async () => {
-  const winner = { ...startFocus('b', 10), updatedAt: START_TIME + HOUR_MS };
+  const winner = { ...buildRunningSession('b', 10), updatedAt: START_TIME + HOUR_MS };
 
-  const { rows } = await reconcile([startFocus('a'), winner], 10);
+  const { rows } = await reconcileRecords([buildRunningSession('a'), winner], 10);
 
   expect(rows[0]).toMatchObject({ status: 'abandoned', actualSec: 600 });
 });
 
 test('a second reconciliation writes nothing', async () => {
-  const { database } = await reconcile([startFocus('a'), startFocus('b', 10)]);
+  const { database } = await reconcileRecords([
+    buildRunningSession('a'),
+    buildRunningSession('b', 10),
+  ]);
   const listener = jest.fn();
   database.subscribe(listener);
 
@@ -72,18 +78,18 @@ test('a second reconciliation writes nothing', async () => {
 });
 
 describe('phases that started automatically', () => {
-  const focus = startFocus('a');
+  const focus = buildRunningSession('a');
   const { completed: completedFocus, next: runningBreak } = completePhase(focus, SETTINGS);
   const { completed: completedBreak, next: nextFocus } = completePhase(runningBreak, SETTINGS);
   const editTime = START_TIME + HOUR_MS;
 
   async function listDeletedFlags(predecessor, phases = [completedBreak, nextFocus]) {
-    const { rows } = await reconcile([predecessor, ...phases]);
+    const { rows } = await reconcileRecords([predecessor, ...phases]);
     return rows.slice(1).map((row) => row.deleted);
   }
 
   test('are all discarded when their focus was paused elsewhere', async () => {
-    expect(await listDeletedFlags(pauseAfter(focus, 10))).toEqual([true, true]);
+    expect(await listDeletedFlags(buildPausedVersion(focus, 10))).toEqual([true, true]);
   });
 
   test('are discarded when their focus completed later, from another version', async () => {
@@ -113,8 +119,8 @@ describe('phases that started automatically', () => {
   });
 
   test('are kept once a user has acted on them', async () => {
-    const pausedBreak = { ...pauseAfter(runningBreak, 2), afterSessionId: null };
+    const pausedBreak = { ...buildPausedVersion(runningBreak, 2), afterSessionId: null };
 
-    expect(await listDeletedFlags(pauseAfter(focus, 10), [pausedBreak])).toEqual([false]);
+    expect(await listDeletedFlags(buildPausedVersion(focus, 10), [pausedBreak])).toEqual([false]);
   });
 });

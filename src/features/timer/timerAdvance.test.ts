@@ -1,7 +1,7 @@
+import { parseTimeOfDay } from '@test/testDate';
 import { createTimerDriver } from '@test/timerDriver';
 
 const YEAR_MIN = 365 * 24 * 60;
-const parseTime = (time) => new Date(`2026-03-04T${time}`).getTime();
 
 async function listPhases(timer) {
   return (await timer.listSessions()).map(({ phase, plannedMin }) => `${phase} ${plannedMin}`);
@@ -15,8 +15,8 @@ describe('completion', () => {
     await timer.restart();
 
     expect(await timer.listSessions()).toMatchObject([
-      { phase: 'focus', status: 'completed', endedAt: parseTime('10:25'), actualSec: 1500 },
-      { phase: 'break', status: 'completed', startedAt: parseTime('10:25'), actualSec: 300 },
+      { phase: 'focus', status: 'completed', endedAt: parseTimeOfDay('10:25'), actualSec: 1500 },
+      { phase: 'break', status: 'completed', startedAt: parseTimeOfDay('10:25'), actualSec: 300 },
     ]);
   });
 
@@ -32,15 +32,15 @@ describe('completion', () => {
   test('is stamped 2 ms after the previous write, however late it is noticed', async () => {
     const timer = await createTimerDriver({ autoAdvance: false });
     await timer.press('start');
-    await timer.passMinutes(600);
+    await timer.advanceMinutes(600);
 
-    expect(await timer.listSessions()).toMatchObject([{ updatedAt: parseTime('10:00') + 2 }]);
+    expect(await timer.listSessions()).toMatchObject([{ updatedAt: parseTimeOfDay('10:00') + 2 }]);
   });
 
   test('readies the break when auto-advance is off', async () => {
     const timer = await createTimerDriver({ autoAdvance: false });
     await timer.press('start');
-    await timer.passMinutes(25);
+    await timer.advanceMinutes(25);
 
     expect(await timer.readState()).toMatchObject({ session: null, position: { phase: 'break' } });
   });
@@ -48,7 +48,7 @@ describe('completion', () => {
   test('a break that was never started lapses at midnight', async () => {
     const timer = await createTimerDriver({ autoAdvance: false });
     await timer.press('start');
-    await timer.passMinutes(14 * 60);
+    await timer.advanceMinutes(14 * 60);
 
     expect((await timer.readState()).position).toMatchObject({ phase: 'focus', cycleIndex: 0 });
   });
@@ -57,7 +57,7 @@ describe('completion', () => {
     const timer = await createTimerDriver({ autoAdvance: false });
     timer.clock.set('2026-03-04T23:50');
     await timer.press('start');
-    await timer.passMinutes(30);
+    await timer.advanceMinutes(30);
 
     expect((await timer.readState()).position.phase).toBe('break');
   });
@@ -65,7 +65,7 @@ describe('completion', () => {
   test('advances the cycle', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(30);
+    await timer.advanceMinutes(30);
 
     expect((await timer.readState()).position.cycleIndex).toBe(1);
   });
@@ -73,7 +73,7 @@ describe('completion', () => {
   test('the cycle count starts again the next day', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(24 * 60);
+    await timer.advanceMinutes(24 * 60);
 
     expect((await timer.readState()).position.cycleIndex).toBe(0);
   });
@@ -90,9 +90,9 @@ describe('long breaks', () => {
       });
       for (let count = 0; count < 3; count++) {
         await timer.press('start');
-        await timer.passMinutes(25);
+        await timer.advanceMinutes(25);
         await timer.press('start');
-        await timer.passMinutes(15);
+        await timer.advanceMinutes(15);
       }
 
       const breaks = (await listPhases(timer)).filter((phase) => phase.startsWith('break'));
@@ -103,7 +103,7 @@ describe('long breaks', () => {
   test('do not follow a skipped focus', async () => {
     const timer = await createTimerDriver({ longBreakOn: true, longBreakInterval: 2 });
     await timer.press('start');
-    await timer.passMinutes(30);
+    await timer.advanceMinutes(30);
     await timer.press('start');
     await timer.press('skip');
 
@@ -115,7 +115,7 @@ describe('starting focus automatically', () => {
   test('stops after four cycles', async () => {
     const timer = await createTimerDriver({ autoStartFocus: true });
     await timer.press('start');
-    await timer.passMinutes(12 * 60);
+    await timer.advanceMinutes(12 * 60);
 
     expect(await listPhases(timer)).toEqual(Array(4).fill(['focus 25', 'break 5']).flat());
   });
@@ -124,7 +124,7 @@ describe('starting focus automatically', () => {
     const settings = { autoStartFocus: true, longBreakOn: true, longBreakInterval: 2 };
     const timer = await createTimerDriver(settings);
     await timer.press('start');
-    await timer.passMinutes(12 * 60);
+    await timer.advanceMinutes(12 * 60);
 
     expect(await listPhases(timer)).toEqual(['focus 25', 'break 5', 'focus 25', 'break 15']);
   });
@@ -132,7 +132,7 @@ describe('starting focus automatically', () => {
   test('carries the tag over', async () => {
     const timer = await createTimerDriver({ autoStartFocus: true });
     await timer.runCommand({ type: 'start', phase: 'focus', tagId: 'thesis' });
-    await timer.passMinutes(31);
+    await timer.advanceMinutes(31);
 
     expect((await timer.readState()).session).toMatchObject({ phase: 'focus', tagId: 'thesis' });
   });
@@ -150,8 +150,8 @@ describe('a clock set back a year', () => {
   test('does not stop the countdown', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(-YEAR_MIN);
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(-YEAR_MIN);
+    await timer.advanceMinutes(10);
 
     expect(await timer.readRemainingSec()).toBe(900);
   });
@@ -159,13 +159,13 @@ describe('a clock set back a year', () => {
   test('during a pause does not end the session before its start', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(10);
     await timer.press('pause');
-    await timer.passMinutes(-YEAR_MIN);
+    await timer.advanceMinutes(-YEAR_MIN);
     await timer.press('resume');
-    await timer.passMinutes(15);
+    await timer.advanceMinutes(15);
 
     const [focus] = await timer.listSessions();
-    expect(focus.endedAt).toBe(parseTime('10:25'));
+    expect(focus.endedAt).toBe(parseTimeOfDay('10:25'));
   });
 });

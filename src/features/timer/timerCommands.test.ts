@@ -1,24 +1,23 @@
+import { parseTimeOfDay } from '@test/testDate';
 import { createTimerDriver } from '@test/timerDriver';
-
-const parseTime = (time) => new Date(`2026-03-04T${time}`).getTime();
 
 describe('pause', () => {
   test('paused time counts toward no interval', async () => {
     const timer = await createTimerDriver();
     timer.clock.set('2026-03-04T14:00');
     await timer.press('start');
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(10);
     await timer.press('pause');
     timer.clock.set('2026-03-04T17:00');
     await timer.press('resume');
-    await timer.passMinutes(15);
+    await timer.advanceMinutes(15);
 
     const [focus] = await timer.listSessions();
     expect(focus).toMatchObject({
       actualSec: 1500,
       runningIntervals: [
-        { startedAt: parseTime('14:00'), durationSec: 600 },
-        { startedAt: parseTime('17:00'), durationSec: 900 },
+        { startedAt: parseTimeOfDay('14:00'), durationSec: 600 },
+        { startedAt: parseTimeOfDay('17:00'), durationSec: 900 },
       ],
     });
   });
@@ -26,14 +25,14 @@ describe('pause', () => {
   test('a session paused overnight keeps its start day', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(10);
     await timer.press('pause');
-    await timer.passMinutes(22 * 60);
+    await timer.advanceMinutes(22 * 60);
     await timer.press('resume');
-    await timer.passMinutes(15);
+    await timer.advanceMinutes(15);
 
     const [focus] = await timer.listSessions();
-    expect(focus).toMatchObject({ status: 'completed', startedAt: parseTime('10:00') });
+    expect(focus).toMatchObject({ status: 'completed', startedAt: parseTimeOfDay('10:00') });
   });
 
   test('intervals past the hundredth merge into the last', async () => {
@@ -57,7 +56,7 @@ describe('stop', () => {
   test('records a focus of 60 seconds as abandoned', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(1);
+    await timer.advanceMinutes(1);
     await timer.press('stop');
 
     expect(await timer.listSessions()).toMatchObject([{ status: 'abandoned', actualSec: 60 }]);
@@ -75,7 +74,7 @@ describe('stop', () => {
   test('returns to an idle focus from a break', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(26);
+    await timer.advanceMinutes(26);
     await timer.press('stop');
 
     expect(await timer.readState()).toMatchObject({ session: null, position: { phase: 'focus' } });
@@ -99,7 +98,7 @@ describe('skip', () => {
   test('abandons a focus and starts the break', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(10);
     await timer.press('skip');
 
     expect(await timer.listSessions()).toMatchObject([
@@ -121,7 +120,7 @@ describe('skip', () => {
     async (autoAdvance) => {
       const timer = await createTimerDriver({ autoAdvance, autoStartFocus: true });
       await timer.press('start');
-      await timer.passMinutes(25);
+      await timer.advanceMinutes(25);
       await timer.press('skip');
 
       expect(await timer.readState()).toMatchObject({
@@ -134,9 +133,9 @@ describe('skip', () => {
   test('does not advance the cycle', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(10);
     await timer.press('skip');
-    await timer.passMinutes(5);
+    await timer.advanceMinutes(5);
 
     expect((await timer.readState()).position.cycleIndex).toBe(0);
   });
@@ -146,19 +145,19 @@ describe('extend', () => {
   test('keeps one session with five more minutes', async () => {
     const timer = await createTimerDriver({ autoAdvance: false });
     await timer.press('start');
-    await timer.passMinutes(20);
+    await timer.advanceMinutes(20);
     await timer.press('extend');
-    await timer.passMinutes(10);
+    await timer.advanceMinutes(10);
 
     expect(await timer.listSessions()).toMatchObject([
-      { status: 'completed', plannedMin: 30, actualSec: 1800, endedAt: parseTime('10:30') },
+      { status: 'completed', plannedMin: 30, actualSec: 1800, endedAt: parseTimeOfDay('10:30') },
     ]);
   });
 
   test('adds to the remaining time of a paused phase', async () => {
     const timer = await createTimerDriver();
     await timer.press('start');
-    await timer.passMinutes(20);
+    await timer.advanceMinutes(20);
     await timer.press('pause');
     await timer.press('extend');
 
@@ -186,7 +185,7 @@ test('a repeated start creates one session', async () => {
 test.each(['pause', 'stop', 'skip', 'extend'])('a repeated %s does nothing', async (control) => {
   const timer = await createTimerDriver();
   await timer.press('start');
-  await timer.passMinutes(2);
+  await timer.advanceMinutes(2);
   const command = await timer.buildCommand(control);
   await timer.runCommand(command);
 
@@ -197,7 +196,7 @@ test('a new focus length applies from the next phase', async () => {
   const timer = await createTimerDriver();
   await timer.press('start');
   await timer.changeSettings({ focusMin: 5 });
-  await timer.passMinutes(30);
+  await timer.advanceMinutes(30);
   await timer.press('start');
 
   expect((await timer.listSessions()).map((session) => session.plannedMin)).toEqual([25, 5, 5]);

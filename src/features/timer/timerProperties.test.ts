@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { MINUTE_MS } from '@/shared/time';
 import { FakeNotifier } from '@test/fakeNotifier';
 import { createTimerDriver } from '@test/timerDriver';
 
 import { reconcileSchedule } from './notifications/notificationSchedule';
 
-const MINUTE_MS = 60_000;
 const OPTIONS = { seed: 20260304, numRuns: 15 };
 
 const settingsChanges = fc.record(
@@ -103,8 +103,8 @@ test('the pending notifications are those that the state implies', () =>
     const now = timer.clock.now();
     const schedule = await timer.readSchedule();
     await reconcileSchedule(notifier, schedule, now);
-    const isAhead = ({ fireAt }) => fireAt >= now + 2000;
-    expect(notifier.scheduled.filter(isAhead)).toEqual(schedule.filter(isAhead));
+    const isPending = ({ fireAt }) => fireAt >= now + 2000;
+    expect(notifier.scheduled.filter(isPending)).toEqual(schedule.filter(isPending));
   }));
 
 test('the first completion notification is due when the countdown reaches zero', () =>

@@ -1,3 +1,4 @@
+import { findAndPressButton } from '@test/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings, updateSettings } from '@/features/preferences/settingsRepository';
@@ -5,7 +6,6 @@ import { createTestDatabase } from '@test/database';
 import { exportBackup, listHistory, readImportFixture } from '@test/dataFiles';
 import { buildSession, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { settle } from '@test/time';
 
 let content;
 
@@ -19,15 +19,10 @@ beforeAll(async () => {
   content = await exportBackup(database);
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await settle();
-}
-
 async function openFile(fileContent) {
   const app = await renderApp({ initialUrl: '/backup', now: '2026-03-10T10:00' });
   app.services.files.setPickedFile('picked', fileContent);
-  await pressButton('Choose a backup');
+  await findAndPressButton('Choose a backup');
   return app;
 }
 
@@ -38,7 +33,7 @@ test('a free user shares a dated backup of all sessions, however old', async () 
     now: '2026-03-10T10:00',
     sessions,
   });
-  await pressButton('Create backup');
+  await findAndPressButton('Create backup');
 
   const [file] = services.files.shared;
   expect(file).toMatchObject({ fileName: 'marzano-backup-2026-03-10.json', type: 'json' });
@@ -54,7 +49,7 @@ test('the preview shows what the backup holds and stores nothing', async () => {
 
 test('Restore brings back sessions and settings', async () => {
   const { database } = await openFile(content);
-  await pressButton('Restore backup');
+  await findAndPressButton('Restore backup');
   expect(screen.getByText('2 sessions restored. Your settings are back too.')).toBeVisible();
   expect((await database.read(readSettings)).focusMin).toBe(50);
 });
@@ -62,7 +57,7 @@ test('Restore brings back sessions and settings', async () => {
 test('the settings can be left out', async () => {
   const { database } = await openFile(content);
   fireEvent.press(screen.getByRole('switch', { name: 'Restore settings' }));
-  await pressButton('Restore backup');
+  await findAndPressButton('Restore backup');
   expect(await listHistory(database)).toHaveLength(2);
   expect((await database.read(readSettings)).focusMin).toBe(25);
 });
@@ -70,7 +65,7 @@ test('the settings can be left out', async () => {
 test('a failed restore says that nothing changed', async () => {
   const { database, services } = await openFile(content);
   services.databaseFaults.failWrites = true;
-  await pressButton('Restore backup');
+  await findAndPressButton('Restore backup');
   expect(screen.getByText(/Nothing was changed/)).toBeVisible();
   expect(await listHistory(database)).toEqual([]);
 });
@@ -86,6 +81,6 @@ test.each([
 
 test('a CSV file leads to Import', async () => {
   const { getPathname } = await openFile(readImportFixture('forest.csv'));
-  await pressButton('Go to Import');
+  await findAndPressButton('Go to Import');
   expect(getPathname()).toBe('/import');
 });

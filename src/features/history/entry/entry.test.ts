@@ -12,15 +12,13 @@ import {
   resolveTiming,
 } from './entryRules';
 
-const parseTime = (text) => new Date(text).getTime();
-
 const pausedSession = buildSession('2026-03-03T14:00:20', 12.5, {
   status: 'abandoned',
   plannedMin: 25,
-  endedAt: parseTime('2026-03-03T17:02:30'),
+  endedAt: Date.parse('2026-03-03T17:02:30'),
   runningIntervals: [
-    { startedAt: parseTime('2026-03-03T14:00:20'), durationSec: 600 },
-    { startedAt: parseTime('2026-03-03T17:00'), durationSec: 150 },
+    { startedAt: Date.parse('2026-03-03T14:00:20'), durationSec: 600 },
+    { startedAt: Date.parse('2026-03-03T17:00'), durationSec: 150 },
   ],
 });
 
@@ -42,9 +40,9 @@ test.each([
 });
 
 test('an entry may end now but no later', () => {
-  const values = { startedAt: parseTime('2026-03-04T09:35'), minutes: '25' };
-  expect(isEndInFuture(values, parseTime('2026-03-04T10:00'))).toBe(false);
-  expect(isEndInFuture(values, parseTime('2026-03-04T09:59:59'))).toBe(true);
+  const values = { startedAt: Date.parse('2026-03-04T09:35'), minutes: '25' };
+  expect(isEndInFuture(values, Date.parse('2026-03-04T10:00'))).toBe(false);
+  expect(isEndInFuture(values, Date.parse('2026-03-04T09:59:59'))).toBe(true);
 });
 
 describe('editing', () => {
@@ -53,13 +51,13 @@ describe('editing', () => {
   });
 
   test('the start moves the session with its seconds and pauses', () => {
-    expect(getChanges(pausedSession, { startedAt: parseTime('2026-03-03T15:00') })).toMatchObject({
+    expect(getChanges(pausedSession, { startedAt: Date.parse('2026-03-03T15:00') })).toMatchObject({
       startedAt: pausedSession.startedAt + HOUR_MS,
       endedAt: pausedSession.endedAt + HOUR_MS,
       actualSec: 750,
       runningIntervals: [
-        { startedAt: parseTime('2026-03-03T15:00:20'), durationSec: 600 },
-        { startedAt: parseTime('2026-03-03T18:00'), durationSec: 150 },
+        { startedAt: Date.parse('2026-03-03T15:00:20'), durationSec: 600 },
+        { startedAt: Date.parse('2026-03-03T18:00'), durationSec: 150 },
       ],
     });
   });
@@ -81,7 +79,7 @@ describe('editing', () => {
   });
 
   test('is allowed for a session that a clock change left in the future', () => {
-    const now = parseTime('2025-01-01T00:00');
+    const now = Date.parse('2025-01-01T00:00');
     expect(isEndInFuture(getEntryValues(pausedSession), now, pausedSession)).toBe(false);
   });
 
@@ -100,7 +98,7 @@ describe('overlap', () => {
   async function findOverlap(session, start, ignoredId) {
     const database = await createTestDatabase();
     await insertSessions(database, [session]);
-    const timing = resolveTiming({ startedAt: parseTime(start), minutes: '25' });
+    const timing = resolveTiming({ startedAt: Date.parse(start), minutes: '25' });
     return database.read((tx) => findOverlappingSession(tx, timing, ignoredId));
   }
 

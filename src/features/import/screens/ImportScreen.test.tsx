@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { findAndPressButton } from '@test/screenActions';
+import { screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '@test/database';
 import {
@@ -10,17 +11,11 @@ import {
 } from '@test/dataFiles';
 import { buildSession } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { settle } from '@test/time';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await settle();
-}
 
 async function openFile(content, options) {
   const app = await renderApp({ initialUrl: '/import', now: '2026-06-01T10:00', ...options });
   app.services.files.setPickedFile('export.csv', content);
-  await pressButton('Choose a file');
+  await findAndPressButton('Choose a file');
   return app;
 }
 
@@ -38,7 +33,7 @@ test('the preview names the source, the sessions, their dates and the duplicates
 
 test('a skipped row is listed with its number and cause', async () => {
   await openFile(readImportFixture('marzano.csv').replace('12.5', 'n/a'));
-  await pressButton(/Unreadable values/);
+  await findAndPressButton(/Unreadable values/);
   expect(screen.getByText('Row 3')).toBeVisible();
   expect(screen.getByText(/“actual_min” is “n\/a”/)).toBeVisible();
 });
@@ -47,26 +42,26 @@ test('a free user imports a file and finds its sessions in History', async () =>
   const { getPathname } = await openFile(readImportFixture('marzano.csv'), {
     now: '2026-02-20T10:00',
   });
-  await pressButton('Import 3 sessions');
-  await pressButton('View history');
+  await findAndPressButton('Import 3 sessions');
+  await findAndPressButton('View history');
   expect(getPathname()).toBe('/history');
   expect(await screen.findByText(/Outline, then "write"/)).toBeVisible();
 });
 
 test('Undo removes the imported sessions', async () => {
   const { database } = await openFile(readImportFixture('forest.csv'));
-  await pressButton('Import 2 sessions');
-  await pressButton('Undo import');
+  await findAndPressButton('Import 2 sessions');
+  await findAndPressButton('Undo import');
   expect(screen.getByText('Import undone')).toBeVisible();
   expect(await listHistory(database)).toEqual([]);
 });
 
 test('Undo is still offered after leaving the screen', async () => {
   const { database } = await openFile(readImportFixture('forest.csv'));
-  await pressButton('Import 2 sessions');
-  await pressButton('Back');
-  await pressButton('Import');
-  await pressButton('Undo import');
+  await findAndPressButton('Import 2 sessions');
+  await findAndPressButton('Back');
+  await findAndPressButton('Import');
+  await findAndPressButton('Undo import');
   expect(await listHistory(database)).toEqual([]);
 });
 
@@ -75,8 +70,8 @@ test('an ambiguous date order is asked, and the answer is used', async () => {
     `${MARZANO_HEADER}\n03/04/2026,09:00,,focus,25,25,completed,,\n`,
   );
   expect(screen.getByRole('heading', { name: 'Which day is 03/04/2026?' })).toBeVisible();
-  await pressButton(/April 3, 2026/);
-  await pressButton('Import 1 session');
+  await findAndPressButton(/April 3, 2026/);
+  await findAndPressButton('Import 1 session');
   expect(await listHistory(database)).toMatchObject([
     { startedAt: Date.parse('2026-04-03T09:00Z') },
   ]);
@@ -86,19 +81,19 @@ test('progress is shown while a file is read', async () => {
   const { services } = await renderApp({ initialUrl: '/import' });
   const file = { name: 'export.csv', sizeBytes: 1, readBytes: () => new Promise(() => {}) };
   services.files.pickedFile = file;
-  await pressButton('Choose a file');
+  await findAndPressButton('Choose a file');
   expect(screen.getByRole('progressbar', { name: 'Reading your file' })).toBeVisible();
 });
 
 test('a failed import stores nothing and can be tried again', async () => {
   const { database, services } = await openFile(buildHourlyCsv([{ tag: 'Work' }]));
   services.databaseFaults.failWrites = true;
-  await pressButton('Import 1 session');
+  await findAndPressButton('Import 1 session');
   expect(screen.getByText(/Nothing was added/)).toBeVisible();
   expect(await listHistory(database)).toEqual([]);
 
   services.databaseFaults.failWrites = false;
-  await pressButton('Try again');
+  await findAndPressButton('Try again');
   expect(screen.getByRole('heading', { name: '1 session imported' })).toBeVisible();
 });
 
@@ -110,6 +105,6 @@ test('a truncated file is refused with its cause and changes nothing', async () 
 
 test('a backup leads to Backup and restore', async () => {
   const { getPathname } = await openFile(await exportBackup(await createTestDatabase()));
-  await pressButton('Go to Backup and restore');
+  await findAndPressButton('Go to Backup and restore');
   expect(getPathname()).toBe('/backup');
 });

@@ -4,14 +4,11 @@ import { readTagLookup } from '@/features/tags/tagLookup';
 import { listTags } from '@/features/tags/tagRepository';
 import { activeTimer, sessions } from '@/shared/database/schema';
 import { nodeRandom } from '@test/database';
-import { buildSession, buildTag, insertSessions, insertTags } from '@test/factories';
+import { buildSession, buildSessions, buildTag, insertSessions, insertTags } from '@test/factories';
 import { awaitPolls, createSyncNetwork, PASSPHRASE, settleSync } from '@test/syncDevices';
 import { countRowWrites } from '@test/syncServices';
 
 import { encryptRecords } from '../encryption/recordEncryption';
-
-const buildSessions = (count) =>
-  Array.from({ length: count }, () => buildSession('2026-03-01T08:00'));
 
 async function createPair(records = [], options = {}) {
   const network = createSyncNetwork(options);

@@ -1,9 +1,7 @@
 import { updateSession } from '@/features/sessions/sessionRepository';
-import { buildSession, buildTag, insertSessions, insertTags } from '@test/factories';
+import { buildSessions, buildTag, insertSessions, insertTags } from '@test/factories';
 import { awaitPolls, createSyncNetwork, PASSPHRASE, settleSync } from '@test/syncDevices';
 
-const buildSessions = (count, overrides) =>
-  Array.from({ length: count }, () => buildSession('2026-03-01T08:00', 25, overrides));
 const countPushedRecords = (device) =>
   device.listPushes().map(({ body }) => JSON.parse(body).length);
 

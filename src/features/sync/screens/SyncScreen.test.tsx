@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/shared/time';
-import { buildSession, insertSessions } from '@test/factories';
+import { buildDailySessions, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/screenActions';
 import {
@@ -22,16 +22,12 @@ const TOAST_MS = 7000;
 let server;
 beforeEach(() => void (server = new TestServer(2)));
 
-function buildSessions(sessionCount) {
-  return Array.from({ length: sessionCount }, (_, day) => buildSession(Date.UTC(2026, 0, day + 1)));
-}
-
 function expectHeading(name) {
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 }
 
 async function renderJoining(otherSessions = []) {
-  const app = await renderSignedIn(server, { sessions: buildSessions(1) });
+  const app = await renderSignedIn(server, { sessions: buildDailySessions(1) });
   await resetFromOtherDevice(server, PASSPHRASE, otherSessions);
   await pressButton('Turn on sync');
   return app;
@@ -102,7 +98,7 @@ test('a wrong passphrase gets an inline error and uploads nothing', async () => 
 });
 
 test('the first download shows its progress', async () => {
-  await renderJoining(buildSessions(5));
+  await renderJoining(buildDailySessions(5));
   server.faults.delayMs = 1000;
   await enterPassphrase();
   await advanceTime(3500);
@@ -121,7 +117,7 @@ test('a forgotten passphrase can be replaced by a reset', async () => {
 });
 
 test('a reset elsewhere asks for the new passphrase and then uploads again', async () => {
-  const [session] = buildSessions(1);
+  const [session] = buildDailySessions(1);
   await renderSyncing(server, { sessions: [session] });
   await resetFromOtherDevice(server, 'a different passphrase');
   await advanceTime(POLL_MS);
@@ -134,7 +130,7 @@ test('a reset elsewhere asks for the new passphrase and then uploads again', asy
 test('offline changes are counted, and sent on reconnect', async () => {
   const { database } = await renderSyncing(server);
   server.faults.offline = true;
-  await insertSessions(database, buildSessions(2));
+  await insertSessions(database, buildDailySessions(2));
   await settle();
   expectHeading('Offline');
   expect(screen.getByTestId('pending-count')).toHaveTextContent('2');
@@ -188,7 +184,7 @@ test('a lapse pauses sync until the renewal', async () => {
 });
 
 test('another account gets nothing until the user agrees', async () => {
-  const { services } = await renderSyncing(server, { sessions: buildSessions(1) });
+  const { services } = await renderSyncing(server, { sessions: buildDailySessions(1) });
   await server.revokeToken(services.secureStore);
   await advanceTime(POLL_MS);
   await advanceTime(TOAST_MS);
@@ -201,7 +197,7 @@ test('another account gets nothing until the user agrees', async () => {
 });
 
 test('a tampered record is counted as skipped', async () => {
-  await renderSyncing(server, { sessions: buildSessions(1) });
+  await renderSyncing(server, { sessions: buildDailySessions(1) });
   await advanceTime(POLL_MS);
   const store = server.account.recordStore;
   store.replaceRecord({ ...store.listRecords()[0], updatedAt: new Date().toISOString() });

@@ -1,15 +1,14 @@
 import { readSettings, updateSettings } from '@/features/preferences/settingsRepository';
 import { MINUTE_MS } from '@/shared/time';
 import { createManualClock, createTestDatabase } from '@test/database';
+import { parseTimeOfDay } from '@test/testDate';
 
 import { advanceTimer, readTimerState, runTimerCommand } from '../timerRepository';
 import { getLockScreenContent } from './lockScreenContent';
 
-const at = (time) => new Date(`2026-03-04T${time}`).getTime();
-
 /** Starts a 25-minute focus at 10:00. */
 async function startFocus(settings = {}) {
-  const clock = createManualClock(at('10:00'));
+  const clock = createManualClock(parseTimeOfDay('10:00'));
   const database = await createTestDatabase({ clock });
   await database.write(async (tx) => {
     await updateSettings(tx, settings);
@@ -19,7 +18,7 @@ async function startFocus(settings = {}) {
     database,
     clock,
     runCommand(time, type) {
-      clock.set(at(time));
+      clock.set(parseTimeOfDay(time));
       return database.write(async (tx) => {
         const { id, plannedMin } = (await readTimerState(tx)).session;
         await runTimerCommand(tx, { type, sessionId: id, plannedMin });
@@ -27,7 +26,11 @@ async function startFocus(settings = {}) {
     },
     readContent: (time) =>
       database.read(async (tx) =>
-        getLockScreenContent(await readTimerState(tx), await readSettings(tx), at(time)),
+        getLockScreenContent(
+          await readTimerState(tx),
+          await readSettings(tx),
+          parseTimeOfDay(time),
+        ),
       ),
   };
 }
@@ -40,8 +43,8 @@ test('a running focus counts down to its end and names what follows', async () =
     phase: 'focus',
     title: 'Focus',
     detail: 'Break starts at 10:25',
-    startsAt: at('10:00'),
-    endsAt: at('10:25'),
+    startsAt: parseTimeOfDay('10:00'),
+    endsAt: parseTimeOfDay('10:25'),
     finished: { title: 'Focus complete', detail: 'Break from 10:25 to 10:30' },
   });
 });
@@ -73,8 +76,8 @@ test('paused time does not count as progress', async () => {
   await timer.runCommand('11:15', 'resume');
 
   expect(await timer.readContent('11:15')).toMatchObject({
-    startsAt: at('11:00'),
-    endsAt: at('11:25'),
+    startsAt: parseTimeOfDay('11:00'),
+    endsAt: parseTimeOfDay('11:25'),
   });
 });
 
@@ -82,13 +85,16 @@ test('an extension moves the end', async () => {
   const timer = await startFocus();
   await timer.runCommand('10:20', 'extend');
 
-  expect(await timer.readContent('10:20')).toMatchObject({ endsAt: at('10:30') });
+  expect(await timer.readContent('10:20')).toMatchObject({ endsAt: parseTimeOfDay('10:30') });
 });
 
 test('an ended focus gives way to its break, even before the completion is stored', async () => {
   const timer = await startFocus();
 
-  expect(await timer.readContent('10:25')).toMatchObject({ phase: 'break', endsAt: at('10:30') });
+  expect(await timer.readContent('10:25')).toMatchObject({
+    phase: 'break',
+    endsAt: parseTimeOfDay('10:30'),
+  });
 });
 
 test('nothing shows once every phase has ended', async () => {

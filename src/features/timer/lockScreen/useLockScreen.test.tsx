@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressTimerControl } from '@test/timerScreen';
+import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/features/preferences/settingsRepository';
 import { MINUTE_MS } from '@/shared/time';
@@ -8,14 +9,9 @@ import { advanceTime, settle, suspendApp } from '@test/time';
 
 import { readTimerState, runTimerCommand } from '../timerRepository';
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1000);
-}
-
 async function startFocus(services = createTestServices()) {
   const app = await renderApp({ services, now: '2026-03-04T10:00' });
-  await pressButton('Start focus');
+  await pressTimerControl('Start focus');
   return { ...app, getContent: () => services.lockScreen.setContent.mock.lastCall[0] };
 }
 
@@ -24,7 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 test('the lock screen follows a pause', async () => {
   const { getContent } = await startFocus();
 
-  await pressButton('Pause');
+  await pressTimerControl('Pause');
 
   expect(getContent()).toMatchObject({ status: 'paused', phase: 'focus' });
 });
@@ -32,7 +28,7 @@ test('the lock screen follows a pause', async () => {
 test('the lock screen follows a skip', async () => {
   const { getContent } = await startFocus();
 
-  await pressButton('Skip');
+  await pressTimerControl('Skip');
 
   expect(getContent()).toMatchObject({ status: 'running', phase: 'break' });
 });

@@ -55,7 +55,7 @@ describe('buildSchedule', () => {
 
   test('holds only the break after a skip', async () => {
     const timer = await startTimer();
-    await timer.passMinutes(2);
+    await timer.advanceMinutes(2);
     await timer.press('skip');
 
     expect(await listTimes(timer)).toEqual(['completion 10:07']);
@@ -89,37 +89,37 @@ describe('reconcileSchedule', () => {
     const timer = await startTimer();
     const notifier = new FakeNotifier();
     jest.spyOn(Date, 'now').mockImplementation(timer.clock.now);
-    const reconcile = async () =>
+    const reconcileNotifications = async () =>
       reconcileSchedule(notifier, await timer.readSchedule(), timer.clock.now());
-    await reconcile();
-    return { timer, notifier, reconcile };
+    await reconcileNotifications();
+    return { timer, notifier, reconcileNotifications };
   }
   afterEach(() => jest.restoreAllMocks());
 
   test('does not schedule the break again when it starts', async () => {
-    const { timer, notifier, reconcile } = await startScheduledTimer();
-    await timer.passMinutes(25);
-    await reconcile();
+    const { timer, notifier, reconcileNotifications } = await startScheduledTimer();
+    await timer.advanceMinutes(25);
+    await reconcileNotifications();
 
     expect(notifier.scheduleCalls).toHaveLength(2);
   });
 
   test('does not cancel a due notification that the system has yet to deliver', async () => {
-    const { timer, notifier, reconcile } = await startScheduledTimer();
+    const { timer, notifier, reconcileNotifications } = await startScheduledTimer();
     const pendingIds = await notifier.listScheduledIds();
     jest.spyOn(notifier, 'listScheduledIds').mockResolvedValue(pendingIds);
     jest.spyOn(notifier, 'cancel');
-    await timer.passMinutes(25);
-    await reconcile();
+    await timer.advanceMinutes(25);
+    await reconcileNotifications();
 
     expect(notifier.cancel).not.toHaveBeenCalled();
   });
 
   test('cancels the notification of a phase paused in its last second', async () => {
-    const { timer, notifier, reconcile } = await startScheduledTimer();
+    const { timer, notifier, reconcileNotifications } = await startScheduledTimer();
     timer.clock.advance(25 * 60_000 - 500);
     await timer.press('pause');
-    await reconcile();
+    await reconcileNotifications();
 
     expect(notifier.scheduled).toEqual([]);
   });

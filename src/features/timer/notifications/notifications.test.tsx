@@ -1,3 +1,4 @@
+import { parseTimeOfDay } from '@test/testDate';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -11,7 +12,6 @@ import { strings } from '../strings';
 
 const now = '2026-03-04T10:00';
 const NOTIFICATION_TAP = { action: null, subject: { sessionId: '', plannedMin: 25 } };
-const parseTime = (time) => Date.parse(`2026-03-04T${time}`);
 
 function createServicesWithPermission(permission) {
   const services = createTestServices();
@@ -19,7 +19,7 @@ function createServicesWithPermission(permission) {
   return services;
 }
 
-async function respond(notifier, { action, subject }) {
+async function pressNotification(notifier, { action, subject }) {
   act(() => notifier.respond({ action, subject }));
   await settle();
 }
@@ -29,11 +29,11 @@ describe('schedule', () => {
     const { services } = await renderApp({ now, settings: { warningOn: true, warningLeadMin: 2 } });
     await pressTimerControl('Start focus');
     await setAppState('background');
-    jest.setSystemTime(parseTime('10:25'));
+    jest.setSystemTime(parseTimeOfDay('10:25'));
 
     const [warning, completion] = services.notifier.delivered;
-    expect(warning).toMatchObject({ kind: 'warning', fireAt: parseTime('10:23') });
-    expect(completion).toMatchObject({ kind: 'completion', fireAt: parseTime('10:25') });
+    expect(warning).toMatchObject({ kind: 'warning', fireAt: parseTimeOfDay('10:23') });
+    expect(completion).toMatchObject({ kind: 'completion', fireAt: parseTimeOfDay('10:25') });
     expect(strings.notifications.messages).toContain(completion.body);
   });
 
@@ -116,8 +116,8 @@ describe('actions', () => {
     const { services } = await renderApp({ now, settings: { warningOn: true } });
     await runFocus(23);
     const [warning] = services.notifier.delivered;
-    await respond(services.notifier, warning);
-    await respond(services.notifier, warning);
+    await pressNotification(services.notifier, warning);
+    await pressNotification(services.notifier, warning);
 
     expect(getClock()).toHaveTextContent('07:00');
   });
@@ -138,14 +138,14 @@ describe('actions', () => {
     await runFocus(25);
     await pressTimerControl('Skip');
     await runFocus(25);
-    await respond(services.notifier, services.notifier.delivered[0]);
+    await pressNotification(services.notifier, services.notifier.delivered[0]);
 
     expect(screen.getByRole('button', { name: 'Start break' })).toBeOnTheScreen();
   });
 
   test.each(['/history', '/add-entry'])('a tap opens the Timer from %s', async (initialUrl) => {
     const { services, getPathname } = await renderApp({ now, initialUrl });
-    await respond(services.notifier, NOTIFICATION_TAP);
+    await pressNotification(services.notifier, NOTIFICATION_TAP);
 
     expect(getPathname()).toBe('/');
   });
@@ -153,7 +153,7 @@ describe('actions', () => {
   test('a tap closes the screens above the tabs', async () => {
     const { services, getPathname } = await renderApp({ now, initialUrl: '/history' });
     await pressButton('Add entry');
-    await respond(services.notifier, NOTIFICATION_TAP);
+    await pressNotification(services.notifier, NOTIFICATION_TAP);
 
     expect([getPathname(), router.canDismiss()]).toEqual(['/', false]);
   });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/shared/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as keepAwake from 'expo-keep-awake';
 
@@ -11,7 +12,6 @@ import { selectTag } from '../timerRepository';
 import * as goalCard from './GoalCard';
 
 const now = '2026-03-04T10:00';
-const MINUTE_MS = 60_000;
 
 const listSessions = (database) => database.read((tx) => tx.orm.select().from(sessions));
 
