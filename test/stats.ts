@@ -1,13 +1,9 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
+import type { WeekStart } from '@/features/preferences/weekStart';
 import type { Session } from '@/features/sessions/session';
 import { buildHeatmap, type Heatmap } from '@/features/stats/rules/heatmap';
-import {
-  getAllTimeRange,
-  getPeriodRange,
-  type Period,
-  type WeekStart,
-} from '@/features/stats/rules/periods';
+import { getAllTimeRange, getPeriodRange, type Period } from '@/features/stats/rules/periods';
 import { summarizePeriod, type PeriodSummary } from '@/features/stats/rules/periodSummary';
 import type { RunningFocus } from '@/features/stats/runningFocus';
 import { readHeatmapData, readPeriodData } from '@/features/stats/statsReaders';

@@ -10,3 +10,7 @@ export interface TimeRange {
   start: number;
   end: number;
 }
+
+export function getWholeMinutes(durationSec: number): number {
+  return Math.floor(durationSec / MINUTE_SEC);
+}

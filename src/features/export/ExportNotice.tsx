@@ -9,9 +9,9 @@ import type { SessionTotals } from '@/features/sessions/sessionQueries';
 import { Banner } from '@/shared/components/Banner';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
+import { formatDurationSec } from '@/shared/format/duration';
 import { spacing } from '@/shared/theme';
 
-import { formatSeconds } from './report/reportFormat';
 import { strings } from './strings';
 import type { ExportStatus } from './useExport';
 
@@ -55,7 +55,7 @@ export function ExportNotice({ status, totalsQuery }: ExportNoticeProps): ReactE
   return (
     <Text weight="semibold" align="center" aria-live="polite" style={styles.total}>
       {totals
-        ? strings.total(totals.sessionCount, formatSeconds(totals.focusSec))
+        ? strings.total(totals.sessionCount, formatDurationSec(totals.focusSec))
         : strings.counting}
     </Text>
   );

@@ -2,6 +2,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
 
+import { getFirstWeekdayIndex, type WeekStart } from '@/features/preferences/weekStart';
 import { getDayRange } from '@/features/sessions/dayRange';
 import type { TimeRange } from '@/shared/time';
 
@@ -22,14 +23,14 @@ export type ExportPeriod = PeriodPreset | TimeRange;
 
 interface PresetContext {
   today: number;
-  weekStart: 'mon' | 'sun';
+  weekStart: WeekStart;
   historyBounds: HistoryBounds | null;
 }
 
 export function getPresetRange(preset: PeriodPreset, context: PresetContext): TimeRange {
   const { today, weekStart, historyBounds } = context;
   const getWeekStart = (time: number): number =>
-    startOfWeek(time, { weekStartsOn: weekStart === 'mon' ? 1 : 0 }).getTime();
+    startOfWeek(time, { weekStartsOn: getFirstWeekdayIndex(weekStart) }).getTime();
   const getMonthStart = (time: number): number => startOfMonth(time).getTime();
 
   switch (preset) {

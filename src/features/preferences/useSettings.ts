@@ -5,6 +5,7 @@ import { useDatabaseMutation, useDatabaseValue } from '@/shared/database/useData
 
 import type { Settings, SettingsChanges } from './settings';
 import { readSettings, updateSettings } from './settingsRepository';
+import type { WeekStart } from './weekStart';
 
 /** expo-localization numbers the weekdays from Sunday. */
 const LOCALE_SUNDAY = 1;
@@ -22,7 +23,7 @@ export function useUpdateSettings(): (changes: SettingsChanges) => void {
 }
 
 /** The chosen first day of the week or, before a choice, the locale's. */
-export function useWeekStart(): 'mon' | 'sun' {
+export function useWeekStart(): WeekStart {
   const { weekStart } = useSettings();
   const [calendar] = useCalendars();
   return weekStart ?? (calendar?.firstWeekday === LOCALE_SUNDAY ? 'sun' : 'mon');

@@ -9,8 +9,9 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatTime } from '@/shared/format/time';
 import { layout, spacing } from '@/shared/theme';
+import { getWholeMinutes } from '@/shared/time';
 
-import { getWholeMinutes, type SessionSummary } from './session';
+import type { SessionSummary } from './session';
 import { StatusBadge } from './StatusBadge';
 import { strings } from './strings';
 

@@ -2,7 +2,7 @@ import type { sessions } from '@/shared/database/schema';
 import type { SyncedRecord } from '@/shared/database/syncedRecords';
 import type { Limit } from '@/shared/limits';
 import { countCodePoints, removeNulCharacters, truncateCodePoints } from '@/shared/text';
-import { MINUTE_SEC, SECOND_MS } from '@/shared/time';
+import { SECOND_MS } from '@/shared/time';
 
 export type Session = SyncedRecord<typeof sessions>;
 export type Phase = Session['phase'];
@@ -77,10 +77,6 @@ export function isNoteWithinLimit(note: string): boolean {
 
 export function normalizeNote(note: string): string {
   return truncateCodePoints(removeNulCharacters(note).trim(), MAX_NOTE_LENGTH);
-}
-
-export function getWholeMinutes(durationSec: number): number {
-  return Math.floor(durationSec / MINUTE_SEC);
 }
 
 /** Includes pauses. */

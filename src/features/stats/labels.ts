@@ -1,11 +1,12 @@
+import { isSameYear } from 'date-fns/isSameYear';
+
 import { getDayRange } from '@/features/sessions/dayRange';
-import { getWholeMinutes } from '@/features/sessions/session';
 import { formatDate, formatWeekday, formatWeekdayIndex } from '@/shared/format/date';
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber, formatPercent } from '@/shared/format/number';
 import { formatHour } from '@/shared/format/time';
 import { clamp } from '@/shared/limits';
-import type { TimeRange } from '@/shared/time';
+import { getWholeMinutes, type TimeRange } from '@/shared/time';
 
 import type { HeatmapCell } from './rules/heatmap';
 import type { Recommendation } from './rules/insights';
@@ -152,8 +153,4 @@ export function describeRecommendation(recommendation: Recommendation): {
     title: shorterSessions.title(recommendation.suggestedMin),
     message: shorterSessions.evidence(...rate, formatSpokenDuration(recommendation.typicalStopMin)),
   };
-}
-
-function isSameYear(first: number, second: number): boolean {
-  return new Date(first).getFullYear() === new Date(second).getFullYear();
 }

@@ -1,4 +1,4 @@
-import { MINUTE_SEC } from '@/shared/time';
+import { getWholeMinutes, MINUTE_SEC } from '@/shared/time';
 
 import { formatCount, formatNumber } from './number';
 
@@ -7,6 +7,11 @@ export function formatDuration(totalMinutes: number): string {
   if (totalMinutes < 60) return `${totalMinutes} min`;
   const hours = `${formatNumber(Math.floor(totalMinutes / 60))}h`;
   return totalMinutes % 60 === 0 ? hours : `${hours} ${totalMinutes % 60}m`;
+}
+
+/** As `formatDuration`, rounded down to a whole minute. */
+export function formatDurationSec(durationSec: number): string {
+  return formatDuration(getWholeMinutes(durationSec));
 }
 
 /** "2 hours 55 minutes", for screen readers, which read "55m" as metres. */

@@ -7,7 +7,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
-import { getWholeMinutes } from '@/features/sessions/session';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Row } from '@/shared/components/Row';
@@ -20,6 +19,7 @@ import { strings as fileStrings } from '@/shared/files/strings';
 import { formatDate, formatDateSpan } from '@/shared/format/date';
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber } from '@/shared/format/number';
+import { getWholeMinutes } from '@/shared/time';
 
 import type { Backup } from '../backupFormat';
 import type { SessionCounts } from '../planRestore';

@@ -1,9 +1,10 @@
 import { createDateFormatter, formatDate } from '@/shared/format/date';
+import { formatDurationSec } from '@/shared/format/duration';
 import { MINUTE_SEC } from '@/shared/time';
 
 import type { ChartBar, ChartUnit } from './chartBars';
 import { markup, type Markup } from './markup';
-import { formatSeconds, getTagColor } from './reportFormat';
+import { getTagColor } from './reportFormat';
 import type { TagTotals } from './reportSummary';
 
 const WIDTH = 680;
@@ -46,7 +47,7 @@ export function renderChart(bars: ChartBar[], unit: ChartUnit, tags: TagTotals[]
   function renderGridLine(valueSec: number): Markup {
     const y = BASELINE_Y - valueSec * scale;
     return markup`<line x1="${PLOT.left}" x2="${WIDTH}" y1="${y}" y2="${y}"/>
-      <text x="${PLOT.left - 8}" y="${y + 3}" text-anchor="end">${valueSec === 0 ? 0 : formatSeconds(valueSec)}</text>`;
+      <text x="${PLOT.left - 8}" y="${y + 3}" text-anchor="end">${valueSec === 0 ? 0 : formatDurationSec(valueSec)}</text>`;
   }
 
   function renderBar(bar: ChartBar, index: number): Markup[] {
@@ -63,7 +64,7 @@ export function renderChart(bars: ChartBar[], unit: ChartUnit, tags: TagTotals[]
     }
     if (labelInterval === 1 && bar.focusSec > 0) {
       parts.push(
-        markup`<text class="value" x="${centerX}" y="${y - 5}" text-anchor="middle">${formatSeconds(bar.focusSec)}</text>`,
+        markup`<text class="value" x="${centerX}" y="${y - 5}" text-anchor="middle">${formatDurationSec(bar.focusSec)}</text>`,
       );
     }
     if (index % labelInterval === 0) {

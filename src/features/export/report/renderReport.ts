@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { resolveTag } from '@/features/tags/tagLookup';
 import { formatDate } from '@/shared/format/date';
+import { formatDurationSec } from '@/shared/format/duration';
 import { formatNumber, formatPercent } from '@/shared/format/number';
 import type { PageSize } from '@/shared/services/files';
 import type { TimeRange } from '@/shared/time';
@@ -18,7 +19,7 @@ import {
   renderTagTable,
   type SessionTableOptions,
 } from './renderTables';
-import { formatDecimalHours, formatSeconds, getTagName } from './reportFormat';
+import { formatDecimalHours, getTagName } from './reportFormat';
 import type { ReportSummary } from './reportSummary';
 
 export interface ReportOptions extends ExportSelection, SessionTableOptions {
@@ -48,13 +49,13 @@ function renderFigures({ totals, days }: ReportSummary): Markup[] {
   return [
     renderFigure(
       text.focusTime,
-      formatSeconds(focusSec),
+      formatDurationSec(focusSec),
       text.decimalHours(formatDecimalHours(focusSec)),
     ),
     renderFigure(
       text.sessions,
       formatNumber(sessionCount),
-      text.sessionAverage(formatSeconds(focusSec / sessionCount)),
+      text.sessionAverage(formatDurationSec(focusSec / sessionCount)),
     ),
     renderFigure(
       text.completionRate,
@@ -63,7 +64,7 @@ function renderFigures({ totals, days }: ReportSummary): Markup[] {
     ),
     renderFigure(
       text.dailyAverage,
-      formatSeconds(focusSec / days.length),
+      formatDurationSec(focusSec / days.length),
       text.activeDays(days.length),
     ),
   ];

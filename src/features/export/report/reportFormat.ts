@@ -1,6 +1,5 @@
-import { getWholeMinutes } from '@/features/sessions/session';
 import type { Tag } from '@/features/tags/tag';
-import { formatClock, formatDuration } from '@/shared/format/duration';
+import { formatClock } from '@/shared/format/duration';
 import { formatNumber } from '@/shared/format/number';
 
 import { strings } from '../strings';
@@ -13,11 +12,6 @@ const hoursFormat = new Intl.NumberFormat(undefined, {
   minimumFractionDigits: 2,
   maximumFractionDigits: 2,
 });
-
-/** "2h 55m". */
-export function formatSeconds(durationSec: number): string {
-  return formatDuration(getWholeMinutes(durationSec));
-}
 
 /** "2:55:07", so that the rows of a table add up to its total. */
 export function formatExactDuration(durationSec: number): string {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getWholeMinutes } from '@/features/sessions/session';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatDate } from '@/shared/format/date';
 import { formatSpokenDuration } from '@/shared/format/duration';
 import { applyOpacity, layout, radius, useTheme } from '@/shared/theme';
+import { getWholeMinutes } from '@/shared/time';
 
 import { strings } from '../strings';
 

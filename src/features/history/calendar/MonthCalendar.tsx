@@ -6,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePremium } from '@/features/billing/usePremium';
 import { useWeekStart } from '@/features/preferences/useSettings';
+import { getFirstWeekdayIndex } from '@/features/preferences/weekStart';
 import { getDayRange } from '@/features/sessions/dayRange';
-import { getWholeMinutes } from '@/features/sessions/session';
 import type { TagFilter } from '@/features/tags/tagFilter';
 import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { sessions, tags } from '@/shared/database/schema';
 import { useDatabaseQuery } from '@/shared/database/useDatabase';
 import { formatWeekdayIndex } from '@/shared/format/date';
-import { formatDuration } from '@/shared/format/duration';
+import { formatDurationSec } from '@/shared/format/duration';
 import { useToday } from '@/shared/hooks/useToday';
 import { layout, spacing } from '@/shared/theme';
 
@@ -49,14 +49,14 @@ function formatMonthTotal(days: HistoryDay[]): string {
   if (days.length === 0) return strings.calendar.noSessions;
   const sessionCount = days.reduce((sum, day) => sum + day.sessions.length, 0);
   const focusSec = days.reduce((sum, day) => sum + day.focusSec, 0);
-  return strings.calendar.total(sessionCount, formatDuration(getWholeMinutes(focusSec)));
+  return strings.calendar.total(sessionCount, formatDurationSec(focusSec));
 }
 
 /** A month whose days are shaded by focus time. */
 export function MonthCalendar({ filter, selectedDay, onSelect }: MonthCalendarProps): ReactElement {
   const isPremium = usePremium();
   const today = useToday();
-  const weekStartsOn = useWeekStart() === 'mon' ? 1 : 0;
+  const weekStartsOn = getFirstWeekdayIndex(useWeekStart());
   // A month that the user paged to is shown only until the selection changes.
   const [paging, setPaging] = useState<{ monthStart: number; selectedDay: number | null }>();
   const pagedMonth = isPremium && paging?.selectedDay === selectedDay ? paging.monthStart : null;

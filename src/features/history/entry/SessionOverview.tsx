@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEndTime, getWholeMinutes, type Session } from '@/features/sessions/session';
+import { getEndTime, type Session } from '@/features/sessions/session';
 import { StatusBadge } from '@/features/sessions/StatusBadge';
 import { Card } from '@/shared/components/Card';
 import { ProgressBar } from '@/shared/components/ProgressBar';
@@ -9,7 +9,7 @@ import { Text } from '@/shared/components/Text';
 import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
 import { useToday } from '@/shared/hooks/useToday';
 import { spacing } from '@/shared/theme';
-import { MINUTE_SEC, SECOND_MS } from '@/shared/time';
+import { getWholeMinutes, MINUTE_SEC, SECOND_MS } from '@/shared/time';
 
 import { formatDayTitle } from '../formatDayTitle';
 import { strings } from '../strings';

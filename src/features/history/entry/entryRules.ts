@@ -2,12 +2,11 @@ import {
   createUnpausedSpan,
   ENTRY_MIN_LIMIT,
   getEndTime,
-  getWholeMinutes,
   normalizeNote,
   type Session,
 } from '@/features/sessions/session';
 import type { SessionChanges } from '@/features/sessions/sessionRepository';
-import { MINUTE_MS, MINUTE_SEC } from '@/shared/time';
+import { getWholeMinutes, MINUTE_MS, MINUTE_SEC } from '@/shared/time';
 
 /** The form of both Add entry and Detail. */
 export interface EntryValues {

@@ -4,12 +4,11 @@ import { View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { usePremium } from '@/features/billing/usePremium';
-import { getWholeMinutes } from '@/features/sessions/session';
 import { SessionRow } from '@/features/sessions/SessionRow';
 import { Divider } from '@/shared/components/Divider';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { SectionLabel } from '@/shared/components/SectionLabel';
-import { formatDuration } from '@/shared/format/duration';
+import { formatDurationSec } from '@/shared/format/duration';
 import { useToday } from '@/shared/hooks/useToday';
 import { createStyles, radius, spacing } from '@/shared/theme';
 
@@ -66,7 +65,7 @@ const HistoryItem = memo(function HistoryItem({ item }: { item: ListItem }): Rea
     return (
       <SectionLabel
         title={formatDayTitle(item.day.dayStart, today)}
-        detail={formatDuration(getWholeMinutes(item.day.focusSec))}
+        detail={formatDurationSec(item.day.focusSec)}
       />
     );
   }

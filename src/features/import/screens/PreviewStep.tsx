@@ -7,7 +7,6 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { usePremium } from '@/features/billing/usePremium';
-import { getWholeMinutes } from '@/features/sessions/session';
 import { strings as sessionStrings } from '@/features/sessions/strings';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
@@ -18,9 +17,10 @@ import { FileStepScreen } from '@/shared/files/FileStepScreen';
 import { FileSummaryCard } from '@/shared/files/FileSummaryCard';
 import { strings as fileStrings } from '@/shared/files/strings';
 import { formatDate, formatDateSpan } from '@/shared/format/date';
-import { formatDuration, formatSpokenDuration } from '@/shared/format/duration';
+import { formatDuration, formatDurationSec, formatSpokenDuration } from '@/shared/format/duration';
 import { formatNumber } from '@/shared/format/number';
 import { formatTime } from '@/shared/format/time';
+import { getWholeMinutes } from '@/shared/time';
 
 import { listAdjustments, type AdjustmentKind } from '../listAdjustments';
 import type { ParsedFile } from '../parser/types';
@@ -123,7 +123,7 @@ function SampleSessions({ plan }: Pick<Preview, 'plan'>): ReactElement {
           key={id}
           title={plan.tags.storedNameByName.get(tagName) ?? sessionStrings.untaggedTitle}
           subtitle={`${formatDate(startedAt)} · ${formatTime(startedAt)}`}
-          value={formatDuration(getWholeMinutes(actualSec))}
+          value={formatDurationSec(actualSec)}
         />
       ))}
     </Section>

@@ -1,10 +1,11 @@
+import { getFirstWeekdayIndex, type WeekStart } from '@/features/preferences/weekStart';
 import type { RunningInterval } from '@/shared/database/schema';
 import { MINUTE_MS, type TimeRange } from '@/shared/time';
 
 import type { RunningFocus } from '../runningFocus';
 import type { TagPredicate } from './focusEntry';
 import { HOURS_PER_DAY, splitByHour } from './hourSlices';
-import { getAllTimeRange, getRecentRange, isInRange, type WeekStart } from './periods';
+import { getAllTimeRange, getRecentRange, isInRange } from './periods';
 import { findPeakIndex } from './totals';
 
 export const DAYS_PER_WEEK = 7;
@@ -67,7 +68,7 @@ export function buildHeatmap(data: HeatmapData, options: HeatmapOptions): Heatma
   const { focusMs, sessionCounts } = mergeHourTotals(data, options);
   const minutes = apportionMinutes(focusMs);
   const peakMs = Math.max(...focusMs, 1);
-  const firstIndex = options.weekStart === 'mon' ? HOURS_PER_DAY : 0;
+  const firstIndex = getFirstWeekdayIndex(options.weekStart) * HOURS_PER_DAY;
   const cells = minutes.map((_, position) => {
     const index = (firstIndex + position) % CELL_COUNT;
     return {

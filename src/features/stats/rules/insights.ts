@@ -1,17 +1,11 @@
 import { PHASE_MIN_LIMIT } from '@/features/preferences/settings';
-import { getWholeMinutes } from '@/features/sessions/session';
+import type { WeekStart } from '@/features/preferences/weekStart';
 import { clamp } from '@/shared/limits';
-import type { TimeRange } from '@/shared/time';
+import { getWholeMinutes, type TimeRange } from '@/shared/time';
 
 import type { FocusEntry } from './focusEntry';
 import { HOURS_PER_DAY } from './hourSlices';
-import {
-  getRecentRange,
-  getWeekRange,
-  isInRange,
-  listTrailingRanges,
-  type WeekStart,
-} from './periods';
+import { getRecentRange, getWeekRange, isInRange, listTrailingRanges } from './periods';
 import { getCompletionRate, sumEntries, sumTotals, toTotals, type FocusTotals } from './totals';
 import { compareWeeks, type WeekComparison } from './weekComparison';
 

@@ -1,5 +1,6 @@
-import { createSessionTombstone, getWholeMinutes } from '@/features/sessions/session';
+import { createSessionTombstone } from '@/features/sessions/session';
 import { createTagTombstone } from '@/features/tags/tag';
+import { getWholeMinutes } from '@/shared/time';
 import { buildSession, buildTag } from '@test/factories';
 import {
   buildAbandonedSession,

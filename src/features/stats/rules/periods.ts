@@ -8,12 +8,12 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
 
+import { getFirstWeekdayIndex, type WeekStart } from '@/features/preferences/weekStart';
 import { getDayRange } from '@/features/sessions/dayRange';
 import type { TimeRange } from '@/shared/time';
 
 export const PERIODS = ['day', 'week', 'month', 'all'] as const;
 export type Period = (typeof PERIODS)[number];
-export type WeekStart = 'mon' | 'sun';
 export type BucketUnit = 'hour' | 'day' | 'month' | 'year';
 
 /** The start of a range that has no lower bound. */
@@ -24,7 +24,7 @@ const MAX_MONTH_BUCKET_COUNT = 24;
 const MAX_YEAR_BUCKET_COUNT = 20;
 
 export function getWeekRange(time: number, weekStart: WeekStart): TimeRange {
-  const options = { weekStartsOn: weekStart === 'mon' ? 1 : 0 } as const;
+  const options = { weekStartsOn: getFirstWeekdayIndex(weekStart) };
   return {
     start: startOfWeek(time, options).getTime(),
     end: startOfWeek(addWeeks(time, 1), options).getTime(),

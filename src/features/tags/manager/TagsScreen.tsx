@@ -12,8 +12,7 @@ import { LoadingState } from '@/shared/components/LoadingState';
 import { Row } from '@/shared/components/Row';
 import { Section } from '@/shared/components/Section';
 import { StackScreen } from '@/shared/components/StackScreen';
-import { formatDuration } from '@/shared/format/duration';
-import { MINUTE_SEC } from '@/shared/time';
+import { formatDurationSec } from '@/shared/format/duration';
 
 import { strings } from '../strings';
 import { MAX_TAG_COUNT, type Tag, type TagUsageById } from '../tag';
@@ -22,7 +21,7 @@ import { TagEditorSheet } from './TagEditorSheet';
 
 function formatUsage(usage: TagUsageById[string] | undefined): string {
   if (!usage) return strings.manager.noSessions;
-  const duration = formatDuration(Math.floor(usage.focusSec / MINUTE_SEC));
+  const duration = formatDurationSec(usage.focusSec);
   return strings.manager.usage(usage.sessionCount, duration);
 }
 

@@ -11,7 +11,7 @@ import { Card } from '@/shared/components/Card';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
 import { durationMs, spacing } from '@/shared/theme';
-import { MINUTE_SEC } from '@/shared/time';
+import { getWholeMinutes } from '@/shared/time';
 
 import { getNextPosition, getPhaseKind, getPhaseMin } from '../machine/phaseSequence';
 import type { TimerState } from '../machine/timerState';
@@ -22,7 +22,7 @@ import { useTimerState } from '../useTimerState';
 export function GoalCard(): ReactElement {
   const state = useTimerState();
   const settings = useSettings();
-  const focusMin = Math.floor((useTodayFocusSec(useRunningFocus()) ?? 0) / MINUTE_SEC);
+  const focusMin = getWholeMinutes(useTodayFocusSec(useRunningFocus()) ?? 0);
   const { dailyGoalMin } = settings;
   const isMet = focusMin >= dailyGoalMin;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import type { DeviceTime } from '@/shared/database/transaction';
 import { useClockValue } from '@/shared/hooks/useClockValue';
-import { MINUTE_SEC } from '@/shared/time';
+import { getWholeMinutes } from '@/shared/time';
 
 import { getElapsedSec, type ActiveSession } from '../machine/countdown';
 import { isTooShortToRecord } from '../machine/sessionTransitions';
@@ -35,5 +35,5 @@ export function StopDialog({ session, clockOffsetMs, ...handlers }: StopDialogPr
 function getMessage(session: ActiveSession, time: DeviceTime): string {
   if (session.phase === 'break') return strings.stopDialog.breakMessage;
   if (isTooShortToRecord(session, time)) return strings.stopDialog.discardedMessage;
-  return strings.stopDialog.keptMessage(Math.floor(getElapsedSec(session, time) / MINUTE_SEC));
+  return strings.stopDialog.keptMessage(getWholeMinutes(getElapsedSec(session, time)));
 }
