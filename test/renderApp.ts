@@ -8,7 +8,7 @@ import * as openDatabaseModule from '@/shared/database/openDatabase';
 import { applyLaunchSetup, type LaunchSetup } from '../dev/launchSetup';
 import { createTestServices, type TestServices } from './services';
 import { DEFAULT_START_TIME } from './testDate';
-import { settle } from './time';
+import { flushUpdates } from './time';
 
 interface RenderAppOptions extends LaunchSetup {
   initialUrl?: string;
@@ -47,7 +47,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
 
   const openDatabase = jest.spyOn(openDatabaseModule, 'openDatabase');
   const result = renderRouter('./src/app', { initialUrl, wrapper: createRootWrapper(services) });
-  await settle();
+  await flushUpdates();
   const database = await openDatabase.mock.results[0]?.value.catch(() => seedDatabase);
   openDatabase.mockRestore();
   return Object.assign(result, { services, database });

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { settle } from './time';
+import { flushUpdates } from './time';
 
 /** Presses the control and waits for the database work and renders that follow. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await flushUpdates();
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -32,5 +32,5 @@ export function selectOption(name: string): Promise<void> {
 
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await flushUpdates();
 }

@@ -19,7 +19,7 @@ import { fastKeyDerivation } from './syncServices';
 export const PASSPHRASE = 'correct horse battery';
 
 /** Finishes the runs in progress, whose chunks are separated by timers, but starts no poll. */
-export function settleSync(): Promise<void> {
+export function finishSyncRuns(): Promise<void> {
   return jest.advanceTimersByTimeAsync(100);
 }
 
@@ -96,30 +96,30 @@ export function createSyncNetwork(options: Partial<FakeServerOptions> = {}) {
       },
       async setInputs(changes: Partial<SyncInputs>) {
         device.controller.setInputs((inputs = { ...inputs, ...changes }));
-        await settleSync();
+        await finishSyncRuns();
       },
       async reconnect() {
         device.faults.offline = false;
         reconnectListeners.forEach((listener) => listener());
-        await settleSync();
+        await finishSyncRuns();
       },
       /** Turns sync on and answers the passphrase prompt. */
       async join(passphrase = PASSPHRASE) {
         await device.controller.turnOn();
-        await settleSync();
+        await finishSyncRuns();
         const hasKey = device.getStatusKind() === 'enterPassphrase';
         await device.controller[hasKey ? 'enterPassphrase' : 'createPassphrase'](passphrase);
-        await settleSync();
+        await finishSyncRuns();
       },
       async changeSettings(changes: SettingsChanges) {
         await database.write((tx) => updateSettings(tx, changes));
-        await settleSync();
+        await finishSyncRuns();
       },
       async press(type: 'start' | 'pause' | 'resume' | 'stop') {
         const { session, position } = await device.readTimer();
         const command = { type, phase: position.phase, tagId: null, sessionId: session?.id ?? '' };
         await database.write((tx) => runTimerCommand(tx, command));
-        await settleSync();
+        await finishSyncRuns();
       },
     };
     await device.restart();

@@ -3,11 +3,11 @@ import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 /** Each round lets one level of queries load and the components that wait for them render. */
-const SETTLE_ROUND_COUNT = 8;
+const FLUSH_ROUND_COUNT = 8;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
-// Fake timers delay a zero timeout by 1 ms when another timer sets it, which `settle` would miss.
+// Fake timers delay a zero timeout by 1 ms when another timer sets it, past `flushUpdates`.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 // React Native's mock of AppState emits nothing.
@@ -18,8 +18,8 @@ AppState.addEventListener = (type, listener) => {
 };
 
 /** Finishes pending database work and renders, without moving the clock. */
-export async function settle(): Promise<void> {
-  for (let round = 0; round < SETTLE_ROUND_COUNT; round++) {
+export async function flushUpdates(): Promise<void> {
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round++) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
 }
@@ -27,13 +27,13 @@ export async function settle(): Promise<void> {
 /** Lets time pass with the app open: every timer in between fires. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  await settle();
+  await flushUpdates();
 }
 
 export async function setAppState(state: AppStateStatus): Promise<void> {
   AppState.currentState = state;
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
-  await settle();
+  await flushUpdates();
 }
 
 /** Lets time pass with the app suspended, so that no timer fires, and then opens it again. */

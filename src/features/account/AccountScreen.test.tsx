@@ -7,7 +7,7 @@ import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/screenActions';
 import { renderSignedIn, renderSyncing } from '@test/syncScreens';
 import { EMAIL, TestServer } from '@test/syncServer';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, suspendApp } from '@test/time';
 
 import { readAccountSession } from './accountSession';
 
@@ -47,7 +47,7 @@ test('signing out offline warns of pending changes and still works', async () =>
   const { services, database } = await renderAccount();
   server.faults.offline = true;
   await insertSessions(database, [buildSession('2026-03-04T09:00')]);
-  await settle();
+  await flushUpdates();
   await pressButton('Sign out');
   expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
 

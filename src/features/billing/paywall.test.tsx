@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/screenActions';
 import { createTestServices } from '@test/services';
-import { settle, suspendApp } from '@test/time';
+import { flushUpdates, suspendApp } from '@test/time';
 
 import { createSubscription, TEST_PLANS } from '../../../dev/fakeBilling';
 
@@ -33,7 +33,7 @@ test('a double tap on Buy starts one purchase', async () => {
   const button = screen.getByRole('button', { name: /Buy/ });
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await flushUpdates();
 
   expect(purchase).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeBusy();

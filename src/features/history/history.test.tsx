@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/shared/time';
 import { buildSession, buildTag } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { pressButtons, selectOption } from '@test/screenActions';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, suspendApp } from '@test/time';
 
 import { expireSubscription } from '../../../dev/fakeBilling';
 
@@ -84,7 +84,7 @@ test('the end of the list loads the next page', async () => {
   expect(countSessions()).toBeLessThan(100);
 
   act(() => getList().props.onEndReached());
-  await settle();
+  await flushUpdates();
 
   expect(countSessions()).toBe(100);
 });
@@ -129,7 +129,7 @@ describe('the tag filter', () => {
   test('returns to all tags when its tag is deleted', async () => {
     const { database } = await renderFilteredHistory();
     await act(() => database.write((tx) => deleteTag(tx, work.id)));
-    await settle();
+    await flushUpdates();
     expect(screen.getByText('Other')).toBeOnTheScreen();
   });
 

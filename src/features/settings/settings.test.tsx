@@ -5,14 +5,14 @@ import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/screenActions';
 import { renderSignedIn } from '@test/syncScreens';
 import { TestServer } from '@test/syncServer';
-import { advanceTime, settle } from '@test/time';
+import { advanceTime, flushUpdates } from '@test/time';
 
 const renderSettings = (options = {}) => renderApp({ initialUrl: '/settings', ...options });
 
 async function enterValue(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'blur');
-  await settle();
+  await flushUpdates();
 }
 
 describe('steppers', () => {
@@ -53,7 +53,7 @@ describe('steppers', () => {
     expect(await database.read(readSettings)).toMatchObject({ focusMin: 45 });
 
     fireEvent(button, 'pressOut');
-    await settle();
+    await flushUpdates();
     expect(await database.read(readSettings)).toMatchObject({ focusMin: 60 });
   });
 

@@ -4,7 +4,7 @@ import { readSettings } from '@/features/preferences/settingsRepository';
 import { buildSession } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { buildAbandonedSession } from '@test/stats';
-import { settle } from '@test/time';
+import { flushUpdates } from '@test/time';
 
 const sessions = [
   buildSession('2026-03-02T09:00'),
@@ -38,7 +38,7 @@ test('Undo restores the previous focus length', async () => {
   const { database } = await openInsights();
   fireEvent.press(await screen.findByRole('button', { name: 'Set focus to 15 min' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
-  await settle();
+  await flushUpdates();
   expect((await database.read(readSettings)).focusMin).toBe(25);
 });
 

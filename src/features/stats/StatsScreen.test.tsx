@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/shared/time';
 import { buildSession, buildTag, insertSessions } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/screenActions';
+import { findAndPressControl } from '@test/screenActions';
 import { buildAbandonedSession } from '@test/stats';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, suspendApp } from '@test/time';
 
 import { expireSubscription } from '../../../dev/fakeBilling';
 import { clearStatsFilter } from './hooks/useStatsFilter';
@@ -24,14 +24,9 @@ const openStats = (options) =>
   renderApp({ initialUrl: '/stats', now: '2026-03-04T10:00', ...options });
 const findTotal = (duration) => screen.findByLabelText(`Total focus: ${duration}`);
 
-async function pressWhenShown(role, name) {
-  await screen.findByRole(role, { name });
-  await pressControl(role, name);
-}
-
 async function selectFilter(name) {
-  await pressWhenShown('button', /^Filter by tag/);
-  await pressWhenShown('radio', name);
+  await findAndPressControl('button', /^Filter by tag/);
+  await findAndPressControl('radio', name);
 }
 
 afterEach(() => act(clearStatsFilter));
@@ -51,9 +46,9 @@ test('acceptance 9: an empty app has no completion rate, and History offers the 
   const { getPathname } = await openStats();
   expect(await screen.findByLabelText(/^Completion rate/)).toHaveTextContent(/^—/);
 
-  await pressWhenShown('tab', 'History');
+  await findAndPressControl('tab', 'History');
   expect(await screen.findByText('No sessions yet — start your first focus')).toBeOnTheScreen();
-  await pressWhenShown('button', 'Go to Timer');
+  await findAndPressControl('button', 'Go to Timer');
   expect(getPathname()).toBe('/');
 });
 
@@ -74,7 +69,7 @@ test('a filtered chart has no goal line', async () => {
 test('a filter that matches nothing offers to show all tags', async () => {
   await openStats({ premium: true, tags, sessions });
   await selectFilter('Untagged');
-  await pressWhenShown('button', 'Show all tags');
+  await findAndPressControl('button', 'Show all tags');
   expect(await findTotal('2 hours 40 minutes')).toBeOnTheScreen();
 });
 
@@ -93,7 +88,7 @@ test('Try again after a failed read also reloads the streaks', async () => {
   await advanceTime(1000);
   read.mockRestore();
 
-  await pressWhenShown('button', 'Try again');
+  await findAndPressControl('button', 'Try again');
   expect(await screen.findByLabelText('Current streak: 2 days')).toBeOnTheScreen();
 });
 
@@ -118,40 +113,40 @@ test('a free user sees locked cards without premium data, which open the paywall
     screen.queryByText(/Work|Study|on last week|^Most on/, { includeHiddenElements: true }),
   ).toBeNull();
 
-  await pressWhenShown('button', 'Heatmap, Premium');
+  await findAndPressControl('button', 'Heatmap, Premium');
   expect(getPathname()).toBe('/paywall');
 });
 
 test('a free user’s totals cover sessions older than 30 days', async () => {
   await openStats({ sessions: [buildSession('2025-06-01T09:00', 45)] });
-  await pressWhenShown('radio', 'All');
+  await findAndPressControl('radio', 'All');
   expect(await findTotal('45 minutes')).toBeOnTheScreen();
 });
 
 test('pressing a bar describes it in the caption', async () => {
   await openStats({ sessions });
-  await pressWhenShown('button', 'Tuesday, 2 hours, 1 session');
+  await findAndPressControl('button', 'Tuesday, 2 hours, 1 session');
   expect(screen.getByText('Tuesday · 2h · 1 session')).toBeOnTheScreen();
 });
 
 test('paging back stops at the oldest session', async () => {
   await openStats({ sessions });
-  await pressWhenShown('button', 'Previous week');
+  await findAndPressControl('button', 'Previous week');
   expect(await findTotal('1 hour 40 minutes')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
 });
 
 test('paging forward stops at the current period', async () => {
   await openStats({ sessions });
-  await pressWhenShown('button', 'Previous week');
-  await pressWhenShown('button', 'Next week');
+  await findAndPressControl('button', 'Previous week');
+  await findAndPressControl('button', 'Next week');
   expect(await screen.findByText('This week')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
 });
 
 test('the day and the streak roll over at midnight', async () => {
   await openStats({ now: '2026-03-04T23:59', sessions });
-  await pressWhenShown('radio', 'Day');
+  await findAndPressControl('radio', 'Day');
   await screen.findByLabelText('Current streak: 1 day');
 
   await suspendApp(2 * MINUTE_MS);
@@ -162,8 +157,8 @@ test('the day and the streak roll over at midnight', async () => {
 
 test('a session counts while it runs, and once when it has completed', async () => {
   await openStats({ initialUrl: '/' });
-  await pressWhenShown('button', 'Start focus');
-  await pressWhenShown('tab', 'Stats');
+  await findAndPressControl('button', 'Start focus');
+  await findAndPressControl('tab', 'Stats');
 
   await suspendApp(10.5 * MINUTE_MS);
   expect(await findTotal('10 minutes')).toBeOnTheScreen();
@@ -177,12 +172,12 @@ test('a session counts while it runs, and once when it has completed', async () 
 test('a hidden Stats tab reloads only when it is shown again', async () => {
   const { database } = await openStats({ sessions });
   await findTotal('2 hours 40 minutes');
-  await pressWhenShown('tab', 'Settings');
+  await findAndPressControl('tab', 'Settings');
 
   await act(() => insertSessions(database, [buildSession('2026-03-04T09:00', 20)]));
-  await settle();
+  await flushUpdates();
   expect(screen.getByText('2h 40m', { includeHiddenElements: true })).toBeTruthy();
 
-  await pressWhenShown('tab', 'Stats');
+  await findAndPressControl('tab', 'Stats');
   expect(await findTotal('3 hours')).toBeOnTheScreen();
 });

@@ -50,11 +50,11 @@ function toSession({ offsetSec, runs, ...fields }, pivot) {
     time += (durationSec + pauseSec) * SECOND_MS;
     return interval;
   });
-  const actualSec = sum(runs.map((run) => run.durationSec));
+  const actualSec = sumValues(runs.map((run) => run.durationSec));
   return buildSession(startedAt, 25, { ...fields, actualSec, runningIntervals });
 }
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 /** The reference reads the calendar from `Intl`, so it shares no date arithmetic with the app. */
 function createCalendar(timeZone) {
@@ -91,15 +91,18 @@ function createCalendar(timeZone) {
 
 function calculateReferenceStreaks(sessions, calendar, today) {
   const isMet = (day) =>
-    sum(
+    sumValues(
       sessions
         .filter((session) => calendar(session.startedAt).day === day)
         .map((session) => session.actualSec),
     ) >=
     GOAL_MIN * 60;
-  const countBack = (day) => (isMet(day) ? 1 + countBack(day - 1) : 0);
-  const lengths = sessions.map((session) => countBack(calendar(session.startedAt).day));
-  return { current: countBack(today) || countBack(today - 1), best: Math.max(0, ...lengths) };
+  const countStreakDays = (day) => (isMet(day) ? 1 + countStreakDays(day - 1) : 0);
+  const lengths = sessions.map((session) => countStreakDays(calendar(session.startedAt).day));
+  return {
+    current: countStreakDays(today) || countStreakDays(today - 1),
+    best: Math.max(0, ...lengths),
+  };
 }
 
 function calculateReferenceCells(sessions, calendar) {
@@ -155,11 +158,11 @@ describe.each(Object.keys(PIVOT_TIMES))('in %s', (timeZone) => {
         const expected = filtered.filter(
           (session) => calendar(session.startedAt)[period] === calendar(now)[period],
         );
-        const expectedSec = sum(expected.map((session) => session.actualSec));
+        const expectedSec = sumValues(expected.map((session) => session.actualSec));
         const completedCount = expected.filter((session) => session.status === 'completed').length;
         const { totals, bars } = await stats.readSummary(period);
         expect(totals.focusSec).toBe(expectedSec);
-        expect(sum(bars.map((bar) => bar.focusSec))).toBe(expectedSec);
+        expect(sumValues(bars.map((bar) => bar.focusSec))).toBe(expectedSec);
         expect(getCompletionRate(totals)).toBe(
           expected.length ? completedCount / expected.length : null,
         );
@@ -185,6 +188,6 @@ describe.each(Object.keys(PIVOT_TIMES))('in %s', (timeZone) => {
       });
       expect(mismatches).toEqual([]);
       const { totals } = await stats.readSummary('all');
-      expect(sum(cells.map((cell) => cell.focusMin))).toBe(Math.floor(totals.focusSec / 60));
+      expect(sumValues(cells.map((cell) => cell.focusMin))).toBe(Math.floor(totals.focusSec / 60));
     }));
 });

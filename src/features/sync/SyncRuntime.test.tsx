@@ -19,14 +19,14 @@ import {
   resetFromOtherDevice,
 } from '@test/syncScreens';
 import { TestServer } from '@test/syncServer';
-import { advanceTime, setAppState, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, setAppState, suspendApp } from '@test/time';
 
 let server;
 beforeEach(() => void (server = new TestServer(2)));
 
 async function openRoute(href) {
   act(() => router.navigate(href));
-  await settle();
+  await flushUpdates();
 }
 
 test('with nobody signed in the app makes no request', async () => {
@@ -112,7 +112,7 @@ describe('a reset elsewhere, while another screen is open,', () => {
     server.faults.offline = true;
     await advanceTime(10_000);
     server.reconnect();
-    await settle();
+    await flushUpdates();
 
     expect(screen.queryByText(MESSAGE)).toBeNull();
   });

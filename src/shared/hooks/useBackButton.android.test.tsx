@@ -3,12 +3,12 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/screenActions';
-import { settle } from '@test/time';
+import { flushUpdates } from '@test/time';
 import { pressTimerControl } from '@test/timerScreen';
 
 async function pressSystemBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await settle();
+  await flushUpdates();
 }
 
 test('Back closes a dialog and leaves the timer running', async () => {

@@ -4,7 +4,7 @@ import { listFinishedSessions } from '@/features/sessions/sessionQueries';
 import { buildSession, buildTag } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButtons } from '@test/screenActions';
-import { settle } from '@test/time';
+import { flushUpdates } from '@test/time';
 
 async function openAddEntry(options) {
   const app = await renderApp({ initialUrl: '/history', now: '2026-03-04T10:00:30', ...options });
@@ -32,7 +32,7 @@ test('a double tap on Save adds one session', async () => {
   const button = screen.getByRole('button', { name: 'Save' });
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await flushUpdates();
   expect(await listSessions()).toHaveLength(1);
 });
 

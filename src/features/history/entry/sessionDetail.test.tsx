@@ -4,7 +4,7 @@ import { deleteSession, findSession, updateSession } from '@/features/sessions/s
 import { buildSession, buildTag } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButtons, selectOption } from '@test/screenActions';
-import { settle } from '@test/time';
+import { flushUpdates } from '@test/time';
 
 const work = buildTag('Work');
 const study = buildTag('Study');
@@ -19,7 +19,7 @@ async function openDetail(options) {
     readSession: () => app.database.read((tx) => findSession(tx, session.id)),
     async writeRemotely(work) {
       await act(() => app.database.write(work));
-      await settle();
+      await flushUpdates();
     },
   };
 }

@@ -12,7 +12,7 @@ const findRecommendation = (kind, sessions) =>
   getInsights(sessions).recommendations.find((recommendation) => recommendation.kind === kind);
 
 /** Sessions of three weeks earlier, which are in neither of the compared weeks. */
-function buildHour(hour, completedCount, abandonedCount = 0) {
+function buildSessionsAtHour(hour, completedCount, abandonedCount = 0) {
   const start = new Date(2026, 2, 10, hour).getTime();
   return [
     ...Array.from({ length: completedCount }, () => buildSession(start)),
@@ -60,7 +60,11 @@ describe('week over week', () => {
 
 describe('best hour', () => {
   test('is the highest completion rate among hours with five sessions', () => {
-    const sessions = [...buildHour(8, 4), ...buildHour(9, 3, 2), ...buildHour(10, 4, 1)];
+    const sessions = [
+      ...buildSessionsAtHour(8, 4),
+      ...buildSessionsAtHour(9, 3, 2),
+      ...buildSessionsAtHour(10, 4, 1),
+    ];
     expect(findRecommendation('bestHour', sessions)).toMatchObject({
       hour: 10,
       totals: { completedCount: 4, finishedCount: 5 },
@@ -68,35 +72,41 @@ describe('best hour', () => {
   });
 
   test('a tie goes to the higher count', () => {
-    expect(getInsights([...buildHour(9, 5), ...buildHour(15, 6)]).bestHour).toBe(15);
+    expect(
+      getInsights([...buildSessionsAtHour(9, 5), ...buildSessionsAtHour(15, 6)]).bestHour,
+    ).toBe(15);
   });
 
   test('a tie in count goes to the earlier hour', () => {
-    expect(getInsights([...buildHour(15, 5), ...buildHour(9, 5)]).bestHour).toBe(9);
+    expect(
+      getInsights([...buildSessionsAtHour(15, 5), ...buildSessionsAtHour(9, 5)]).bestHour,
+    ).toBe(9);
   });
 
   test('an hour without a completed session is never the best', () => {
-    expect(getInsights(buildHour(9, 0, 5)).bestHour).toBeNull();
+    expect(getInsights(buildSessionsAtHour(9, 0, 5)).bestHour).toBeNull();
   });
 
   test.each([
     ['2026-03-02T09:00', 9],
     ['2026-03-01T09:00', null],
   ])('only the last 30 days count: a fifth session at %s gives %s', (start, bestHour) => {
-    expect(getInsights([...buildHour(9, 4), buildSession(start)]).bestHour).toBe(bestHour);
+    expect(getInsights([...buildSessionsAtHour(9, 4), buildSession(start)]).bestHour).toBe(
+      bestHour,
+    );
   });
 });
 
 describe('shorter sessions', () => {
   test('a rate below 60% suggests a length that the abandoned sessions reached', () => {
-    expect(findRecommendation('shorterSessions', buildHour(9, 2, 3))).toMatchObject({
+    expect(findRecommendation('shorterSessions', buildSessionsAtHour(9, 2, 3))).toMatchObject({
       typicalStopMin: 17,
       suggestedMin: 15,
     });
   });
 
   test('a rate of exactly 60% suggests nothing', () => {
-    expect(findRecommendation('shorterSessions', buildHour(9, 3, 2))).toBeUndefined();
+    expect(findRecommendation('shorterSessions', buildSessionsAtHour(9, 3, 2))).toBeUndefined();
   });
 
   test('the suggestion is never under five minutes', () => {
@@ -112,7 +122,7 @@ describe('shorter sessions', () => {
 
 test('all three recommendations can apply at once', () => {
   const { recommendations } = getInsights([
-    ...buildHour(9, 1, 5),
+    ...buildSessionsAtHour(9, 1, 5),
     buildSession('2026-03-23T10:00'),
   ]);
   expect(recommendations.map(({ kind }) => kind)).toEqual([

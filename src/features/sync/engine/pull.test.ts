@@ -5,7 +5,7 @@ import { listTags } from '@/features/tags/tagRepository';
 import { activeTimer, sessions } from '@/shared/database/schema';
 import { nodeRandom } from '@test/database';
 import { buildSession, buildSessions, buildTag, insertSessions, insertTags } from '@test/factories';
-import { awaitPolls, createSyncNetwork, PASSPHRASE, settleSync } from '@test/syncDevices';
+import { awaitPolls, createSyncNetwork, finishSyncRuns, PASSPHRASE } from '@test/syncDevices';
 import { countRowWrites } from '@test/syncServices';
 
 import { encryptRecords } from '../encryption/recordEncryption';
@@ -64,7 +64,7 @@ test('a download reloads the timer after each page, and the sessions once', asyn
   device.database.subscribe(listener);
 
   await device.controller.enterPassphrase(PASSPHRASE);
-  await settleSync();
+  await finishSyncRuns();
 
   expect(listener.mock.calls.map(([tables]) => [...tables])).toEqual([
     [activeTimer],
@@ -123,7 +123,7 @@ test.each([
 ])('an echo with an altered %s is counted as skipped', async (field, alterField) => {
   const { network, phone } = await createPair();
   await insertSessions(phone.database, buildSessions(1));
-  await settleSync();
+  await finishSyncRuns();
   const [record] = network.getRecordStore().listRecords();
 
   network.getRecordStore().replaceRecord({ ...record, [field]: alterField(record) });
@@ -149,12 +149,12 @@ test('the version that reached the server first wins a tie, even during a push',
   const { network, phone, tablet } = await createPair();
   const session = buildSession('2026-03-01T08:00');
   await insertSessions(tablet.database, [{ ...session, note: 'tablet' }]);
-  await settleSync();
+  await finishSyncRuns();
   const emptyPage = { records: [], hasMore: false, serverTime: new Date() };
   phone.interceptRequest = ({ route }) =>
     route === 'GET /sync/pull' ? { status: 200, body: emptyPage } : undefined;
   await insertSessions(phone.database, [{ ...session, note: 'phone' }]);
-  await settleSync();
+  await finishSyncRuns();
   expect(phone.listPushes()).toHaveLength(1);
   phone.interceptRequest = () => undefined;
 
@@ -171,7 +171,7 @@ test('a later deletion wins over an earlier edit that is pushed after it', async
   await tablet.database.write((tx) => updateSession(tx, session.id, { note: 'stale' }));
   await awaitPolls();
   await phone.database.write((tx) => deleteSession(tx, session.id));
-  await settleSync();
+  await finishSyncRuns();
 
   await tablet.reconnect();
 

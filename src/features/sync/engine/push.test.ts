@@ -1,6 +1,6 @@
 import { updateSession } from '@/features/sessions/sessionRepository';
 import { buildSessions, buildTag, insertSessions, insertTags } from '@test/factories';
-import { awaitPolls, createSyncNetwork, PASSPHRASE, settleSync } from '@test/syncDevices';
+import { awaitPolls, createSyncNetwork, finishSyncRuns, PASSPHRASE } from '@test/syncDevices';
 
 const countPushedRecords = (device) =>
   device.listPushes().map(({ body }) => JSON.parse(body).length);
@@ -44,7 +44,7 @@ test('an upload is split below 1 MiB, so the server refuses no batch', async () 
   const runningIntervals = Array(100).fill({ startedAt: 1.8e12, durationSec: 15 });
 
   await insertSessions(phone.database, buildSessions(200, { runningIntervals }));
-  await settleSync();
+  await finishSyncRuns();
 
   const bodySizes = phone.listPushes().map(({ body }) => body.length);
   expect(bodySizes).toHaveLength(2);
@@ -62,7 +62,7 @@ test('a row that changes during its push is pushed again', async () => {
   };
 
   await insertSessions(phone.database, [session]);
-  await settleSync();
+  await finishSyncRuns();
 
   const tablet = await network.createJoinedDevice();
   expect(await tablet.listSessions()).toMatchObject([{ note: 'later' }]);
@@ -77,7 +77,7 @@ test('a push whose response is lost is stored once', async () => {
     return { status: 504 };
   };
   await insertSessions(phone.database, buildSessions(1));
-  await settleSync();
+  await finishSyncRuns();
   expect(phone.getSnapshot()).toMatchObject({ status: { kind: 'failed' }, pendingCount: 1 });
 
   await awaitPolls();
@@ -96,7 +96,7 @@ describe.each([
     const phone = await network.createJoinedDevice();
 
     await insertSessions(phone.database, [...buildSessions(1, overrides), ...buildSessions(9)]);
-    await settleSync();
+    await finishSyncRuns();
     phone.requests = [];
     await awaitPolls();
 
@@ -114,10 +114,10 @@ test('a rejected record is sent again once it has changed', async () => {
   const phone = await createSyncNetwork().createJoinedDevice();
   const [session] = buildSessions(1, { deviceId: 'x'.repeat(17_000) });
   await insertSessions(phone.database, [session]);
-  await settleSync();
+  await finishSyncRuns();
 
   await phone.database.write((tx) => updateSession(tx, session.id, { deviceId: 'phone' }));
-  await settleSync();
+  await finishSyncRuns();
 
   expect(phone.getSnapshot()).toMatchObject({ status: { kind: 'upToDate' }, rejectedCount: 0 });
 });
@@ -127,7 +127,7 @@ test('a full account refuses new records and still takes edits', async () => {
   const phone = await network.createJoinedDevice();
   const [stored, ...others] = buildSessions(71);
   await insertSessions(phone.database, [stored]);
-  await settleSync();
+  await finishSyncRuns();
 
   await insertSessions(phone.database, [
     ...others,

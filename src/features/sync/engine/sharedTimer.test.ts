@@ -1,7 +1,7 @@
 import { updateSession } from '@/features/sessions/sessionRepository';
 import { HOUR_MS, MINUTE_MS } from '@/shared/time';
 import { buildSession, insertSessions } from '@test/factories';
-import { awaitPolls, createSyncNetwork, settleSync } from '@test/syncDevices';
+import { awaitPolls, createSyncNetwork, finishSyncRuns } from '@test/syncDevices';
 
 async function createPair(phoneSkewMs = 0) {
   const network = createSyncNetwork();
@@ -49,7 +49,7 @@ test('a later edit wins over a device whose clock is an hour ahead', async () =>
   await phone.database.write((tx) => updateSession(tx, session.id, { note: 'phone' }));
   await awaitPolls();
   await tablet.database.write((tx) => updateSession(tx, session.id, { note: 'tablet' }));
-  await settleSync();
+  await finishSyncRuns();
 
   await phone.reconnect();
 

@@ -1,6 +1,6 @@
 import { deleteSession } from '@/features/sessions/sessionRepository';
 import { buildSession, insertSessions } from '@test/factories';
-import { awaitPolls, createSyncNetwork, PASSPHRASE, settleSync } from '@test/syncDevices';
+import { awaitPolls, createSyncNetwork, finishSyncRuns, PASSPHRASE } from '@test/syncDevices';
 
 const NEW_PASSPHRASE = 'another passphrase';
 const OTHER_EMAIL = 'grace@example.com';
@@ -21,7 +21,7 @@ test('turning sync on asks to create a passphrase, or to enter the one that exis
   const phone = await network.createDevice();
 
   await phone.controller.turnOn();
-  await settleSync();
+  await finishSyncRuns();
   expect(phone.getSnapshot().status).toEqual({
     kind: 'createPassphrase',
     wasResetElsewhere: false,
@@ -92,7 +92,7 @@ test('a reset does not wipe a key that this device has not seen', async () => {
   await phone.join(NEW_PASSPHRASE);
 
   await tablet.controller.reset();
-  await settleSync();
+  await finishSyncRuns();
 
   expect(network.getRecordStore()).not.toBeNull();
   expect(tablet.getStatusKind()).toBe('enterPassphrase');
@@ -134,7 +134,7 @@ test('turning sync off keeps the key and the cloud copy', async () => {
   expect(network.getRecordStore().listRecords()).toHaveLength(1);
 
   await phone.controller.turnOn();
-  await settleSync();
+  await finishSyncRuns();
   expect(phone.getStatusKind()).toBe('upToDate');
 });
 

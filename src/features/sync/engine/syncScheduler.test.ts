@@ -1,6 +1,6 @@
 import { eraseDatabase } from '@/shared/database/eraseDatabase';
 import { buildSession, insertSessions } from '@test/factories';
-import { awaitPolls, createSyncNetwork, settleSync } from '@test/syncDevices';
+import { awaitPolls, createSyncNetwork, finishSyncRuns } from '@test/syncDevices';
 
 async function createPhone() {
   const network = createSyncNetwork();
@@ -11,7 +11,7 @@ async function createPhone() {
 
 async function addSession(device) {
   await insertSessions(device.database, [buildSession('2026-03-01T08:00')]);
-  await settleSync();
+  await finishSyncRuns();
 }
 
 test('with sync off there is no request', async () => {
@@ -192,7 +192,7 @@ test('syncNow lifts a pause', async () => {
   phone.faults.forcedStatus = null;
 
   phone.controller.syncNow();
-  await settleSync();
+  await finishSyncRuns();
 
   expect(phone.getStatusKind()).toBe('upToDate');
 });

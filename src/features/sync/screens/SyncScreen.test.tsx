@@ -14,7 +14,7 @@ import {
   submitNewPassphrase,
 } from '@test/syncScreens';
 import { TestServer } from '@test/syncServer';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, suspendApp } from '@test/time';
 
 const POLL_MS = 5000;
 const TOAST_MS = 7000;
@@ -131,12 +131,12 @@ test('offline changes are counted, and sent on reconnect', async () => {
   const { database } = await renderSyncing(server);
   server.faults.offline = true;
   await insertSessions(database, buildDailySessions(2));
-  await settle();
+  await flushUpdates();
   expectHeading('Offline');
   expect(screen.getByTestId('pending-count')).toHaveTextContent('2');
 
   server.reconnect();
-  await settle();
+  await flushUpdates();
   expect(screen.getByTestId('pending-count')).toHaveTextContent('0');
 });
 
@@ -209,7 +209,7 @@ test('a tampered record is counted as skipped', async () => {
 test('turning sync off and on again needs no passphrase', async () => {
   await renderSyncing(server);
   fireEvent.press(screen.getByRole('switch', { name: 'Sync this device' }));
-  await settle();
+  await flushUpdates();
   expectHeading('Sync is off');
 
   await pressButton('Turn on sync');

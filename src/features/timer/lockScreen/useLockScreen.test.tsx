@@ -5,7 +5,7 @@ import { updateSettings } from '@/features/preferences/settingsRepository';
 import { MINUTE_MS } from '@/shared/time';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, suspendApp } from '@test/time';
 
 import { readTimerState, runTimerCommand } from '../timerRepository';
 
@@ -39,7 +39,7 @@ test('the lock screen follows a stop that did not come from this screen', async 
   await database.write(async (tx) => {
     await runTimerCommand(tx, { type: 'stop', sessionId: (await readTimerState(tx)).session.id });
   });
-  await settle();
+  await flushUpdates();
 
   expect(getContent()).toBeNull();
 });
@@ -48,7 +48,7 @@ test('turning the setting off clears the lock screen', async () => {
   const { database, getContent } = await startFocus();
 
   await database.write((tx) => updateSettings(tx, { lockScreenOn: false }));
-  await settle();
+  await flushUpdates();
 
   expect(getContent()).toBeNull();
 });

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/screenActions';
 import { createTestServices } from '@test/services';
-import { setAppState, settle, suspendApp } from '@test/time';
+import { flushUpdates, setAppState, suspendApp } from '@test/time';
 import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
 
 import { strings } from '../strings';
@@ -21,7 +21,7 @@ function createServicesWithPermission(permission) {
 
 async function pressNotification(notifier, { action, subject }) {
   act(() => notifier.respond({ action, subject }));
-  await settle();
+  await flushUpdates();
 }
 
 describe('schedule', () => {

@@ -5,7 +5,7 @@ import * as keepAwake from 'expo-keep-awake';
 import { sessions } from '@/shared/database/schema';
 import { buildSession, buildTag } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { advanceTime, settle, suspendApp } from '@test/time';
+import { advanceTime, flushUpdates, suspendApp } from '@test/time';
 import { getClock, pressTimerControl, runFocus } from '@test/timerScreen';
 
 import { selectTag } from '../timerRepository';
@@ -24,7 +24,7 @@ describe('countdown', () => {
     await pressTimerControl('Pause');
     await suspendApp(3 * MINUTE_MS);
     fireEvent.press(screen.getByRole('button', { name: 'Resume' }));
-    await settle();
+    await flushUpdates();
     expect(getClock()).toHaveTextContent('10:00');
 
     await advanceTime(1000);
@@ -34,7 +34,7 @@ describe('countdown', () => {
   test('a double tap on Start does not pause', async () => {
     await renderApp({ now });
     fireEvent.press(screen.getByRole('button', { name: 'Start focus' }));
-    await settle();
+    await flushUpdates();
     fireEvent.press(screen.getByRole('button', { name: 'Pause' }));
     await advanceTime(2000);
 
@@ -73,7 +73,7 @@ describe('countdown', () => {
     await renderApp({ now });
     const nativeEvent = { actionName: 'increment' };
     fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
-    await settle();
+    await flushUpdates();
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '26 minutes' });
   });
@@ -82,7 +82,7 @@ describe('countdown', () => {
     await renderApp({ now });
     await runFocus(5);
     fireEvent.press(screen.getByRole('tab', { name: 'History' }));
-    await settle();
+    await flushUpdates();
 
     expect(screen.getByRole('button', { name: 'Focus, 20 minutes left' })).toHaveTextContent(
       /20:00/,
