@@ -6,6 +6,7 @@ import { EntitlementRuntime } from '@/features/billing/EntitlementRuntime';
 import { useSettings } from '@/features/preferences/useSettings';
 import { useThemeName } from '@/features/settings/useThemeName';
 import { SyncRuntime } from '@/features/sync/SyncRuntime';
+import { useTags } from '@/features/tags/useTags';
 import { TimerRuntime } from '@/features/timer/TimerRuntime';
 import { setHapticsEnabled } from '@/shared/haptics';
 import { DatabaseProvider } from '@/shared/shell/DatabaseProvider';
@@ -34,6 +35,8 @@ export default function RootLayout(): ReactElement | null {
 function App(): ReactElement {
   const themeName = useThemeName();
   const { hapticsOn } = useSettings();
+  // The mini timer needs the tags. A failure to load them there would reset the tab navigator.
+  useTags();
   useEffect(() => setHapticsEnabled(hapticsOn), [hapticsOn]);
 
   return (

@@ -23,9 +23,9 @@ test('a database that failed to open opens on retry with its data intact', async
 });
 
 test.each([
-  ['the root layout', settingsRepository, 'readSettings'],
-  ['a screen', tagRepository, 'listTags'],
-])('a failed read in %s shows an error that retry clears', async (_name, repository, method) => {
+  ['the settings', settingsRepository, 'readSettings'],
+  ['the tags', tagRepository, 'listTags'],
+])('a failed read of %s shows an error that retry clears', async (_name, repository, method) => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const read = jest.spyOn(repository, method).mockRejectedValue(new Error('disk I/O error'));
   await renderApp({ initialUrl: '/settings' });
